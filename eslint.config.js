@@ -1,0 +1,76 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+const ban = (message, ...group) => ({ group, message });
+const devCode = ban(
+  'Product code never uses dev/ or test/.',
+  '@danchu/dev',
+  '**/dev/**',
+  '**/test/**',
+);
+const appCode = ban('Only dev/ and test/ use the app.', '@danchu/app', '**/app/src/**');
+const serverCode = ban(
+  'Only dev/ and test/ use the server.',
+  '@danchu/functions',
+  '**/functions/src/**',
+  'firebase-admin',
+  'firebase-functions',
+);
+const firebase = { regex: '^@?firebase(/|$)', message: 'Only app/src/api knows Firebase.' };
+const navigator = ban('Only app/src/shell knows the navigator.', '@react-navigation/*');
+const react = ban('The domain is pure TypeScript.', 'react', 'react-native', 'expo*');
+const wholePackage = {
+  regex: '^(date-fns|lucide-react-native)$',
+  allowTypeImports: true,
+  message: 'Import by subpath: Metro bundles the whole package otherwise.',
+};
+
+const importsOf = (files, ...patterns) => ({
+  files,
+  ignores: ['**/*.test.*'],
+  rules: { 'no-restricted-imports': ['error', { patterns: [devCode, wholePackage, ...patterns] }] },
+});
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist', '**/.expo', '**/.data', '**/.cache', '**/test-results']),
+  expo,
+  {
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    rules: {
+      // TypeScript checks these, and far faster.
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*', 'test/**', 'app/test-support/**'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  importsOf(['domain/src/**'], appCode, serverCode, firebase, react),
+  importsOf(['functions/src/**'], appCode, firebase),
+  importsOf(['app/index.tsx', 'app/src/**'], serverCode, firebase, navigator),
+  importsOf(['app/src/api/**'], serverCode, navigator),
+  importsOf(['app/src/shell/**'], serverCode, firebase),
+  {
+    files: ['domain/src/**', 'functions/src/{services,routers,workers}/**'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
+          message: 'Rules take their time from the Clock.',
+        },
+      ],
+    },
+  },
+]);
