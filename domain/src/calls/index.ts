@@ -1,0 +1,3 @@
+export * from './action';
+export * from './contract';
+export * from './refusals';

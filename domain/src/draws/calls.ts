@@ -1,0 +1,5 @@
+export type DrawRefusal = never;
+
+export const drawActions = {};
+
+export const drawAdminActions = {};

@@ -1,0 +1,4 @@
+export * from './contact';
+export * from './references';
+export * from './text';
+export * from './won';

@@ -1,0 +1,3 @@
+export type HolidayRefusal = never;
+
+export const holidayAdminActions = {};

@@ -1,0 +1,5 @@
+import type { Holidays } from '../time';
+
+export interface HolidayCollections {
+  calendars: { holidays: Holidays };
+}

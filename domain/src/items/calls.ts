@@ -1,0 +1,3 @@
+export type ItemRefusal = never;
+
+export const itemActions = {};

@@ -1,0 +1,6 @@
+export * from './banks';
+export * from './calls';
+export * from './documents';
+export * from './ledger';
+export * from './notices';
+export * from './pricing';

@@ -1,0 +1,5 @@
+export * from './calls';
+export * from './carriers';
+export * from './deadlines';
+export * from './documents';
+export * from './transitions';

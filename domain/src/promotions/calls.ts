@@ -1,0 +1,5 @@
+export type PromotionRefusal = never;
+
+export const promotionActions = {};
+
+export const promotionAdminActions = {};

@@ -1,0 +1,3 @@
+export type SearchRefusal = never;
+
+export const searchActions = {};

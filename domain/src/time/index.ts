@@ -1,0 +1,4 @@
+export * from './businessDays';
+export * from './durations';
+export * from './seoul';
+export * from './storedTimes';

@@ -1,0 +1,5 @@
+export type TrustRefusal = never;
+
+export const trustActions = {};
+
+export const trustAdminActions = {};

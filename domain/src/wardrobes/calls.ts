@@ -1,0 +1,3 @@
+export type WardrobeRefusal = never;
+
+export const wardrobeActions = {};
