@@ -1,0 +1,42 @@
+import { JOB_LANES, type Area } from '@danchu/domain';
+import type { Identity } from './core/caller';
+import { createContext, type Services } from './core/context';
+import { dispatch } from './core/dispatch';
+import type { Webhook } from './integrations/paymentGateway';
+import { routers } from './routers';
+import { receiveWebhook } from './services/payments/settle';
+import { reconcileYesterday } from './services/payments/reconcile';
+import { hourlySweeps, jobKinds, minuteSweeps } from './workers/registry';
+import { runJob } from './workers/runJob';
+import { runDueJobs, runSweep, type SweepReport } from './workers/sweep';
+
+/** Runs sweeps side by side, so that none waits for another. */
+async function together(sweeps: Promise<SweepReport>[]): Promise<SweepReport> {
+  await Promise.allSettled(sweeps);
+  const reports = await Promise.all(sweeps);
+  return {
+    handled: reports.reduce((sum, report) => sum + report.handled, 0),
+    failed: reports.flatMap((report) => report.failed),
+  };
+}
+
+/** All that the server does, with no transport around it. */
+export function createBackend(services: Services) {
+  const ctx = createContext(services);
+  return {
+    ctx,
+    call: (area: Area, identity: Identity | null, data: unknown) =>
+      dispatch(ctx, routers, area, identity, data),
+    /** False if the webhook is not the gateway's. */
+    receiveWebhook: (webhook: Webhook) => receiveWebhook(ctx, webhook),
+    runJob: (id: string) => runJob(ctx, jobKinds, id),
+    runDueJobs: () => together(JOB_LANES.map((lane) => runDueJobs(ctx, jobKinds, lane))),
+    sweepEveryMinute: () => together(minuteSweeps.map((sweep) => runSweep(ctx, sweep))),
+    async sweepHourly() {
+      await reconcileYesterday(ctx);
+      return together(hourlySweeps.map((sweep) => runSweep(ctx, sweep)));
+    },
+  };
+}
+
+export type Backend = ReturnType<typeof createBackend>;

@@ -1,0 +1,58 @@
+import { withDates, type CollectionName, type Collections } from '@danchu/domain';
+import type {
+  CollectionReference,
+  DocumentData,
+  DocumentReference,
+  Firestore,
+  FirestoreDataConverter,
+  Query,
+  QueryDocumentSnapshot,
+} from 'firebase-admin/firestore';
+
+const dateConverter: FirestoreDataConverter<unknown> = {
+  toFirestore: (document: unknown) => document as DocumentData,
+  fromFirestore: (snapshot) => withDates(snapshot.data()),
+};
+
+/** Firestore, with each collection typed and each time read as a Date. */
+export class Database {
+  constructor(readonly firestore: Firestore) {}
+
+  collection<Name extends CollectionName>(name: Name) {
+    return this.firestore.collection(name).withConverter(dateConverter) as CollectionReference<
+      Collections[Name]
+    >;
+  }
+
+  doc<Name extends CollectionName>(name: Name, id: string): DocumentReference<Collections[Name]> {
+    return this.collection(name).doc(id);
+  }
+
+  /** 20 random letters and digits, which every gateway accepts too. */
+  newId(): string {
+    return this.firestore.collection('ids').doc().id;
+  }
+
+  async find<Name extends CollectionName>(name: Name, id: string) {
+    return (await this.doc(name, id).get()).data();
+  }
+
+  async list<T>(query: Query<T>): Promise<T[]> {
+    return (await query.get()).docs.map((snapshot) => snapshot.data());
+  }
+
+  async count(query: Query<unknown>): Promise<number> {
+    return (await query.count().get()).data().count;
+  }
+
+  /** Walks a query of any size in bounded memory. */
+  async *pages<T>(query: Query<T>, size = 200): AsyncGenerator<QueryDocumentSnapshot<T>[]> {
+    let rest = query;
+    for (;;) {
+      const { docs } = await rest.limit(size).get();
+      if (docs.length > 0) yield docs;
+      if (docs.length < size) return;
+      rest = query.startAfter(docs.at(-1));
+    }
+  }
+}

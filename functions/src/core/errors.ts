@@ -1,0 +1,25 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+
+const hasStatus = (status: GrpcStatus) => (error: unknown) =>
+  error instanceof Error && 'code' in error && error.code === status;
+
+export const isAlreadyThere = hasStatus(GrpcStatus.ALREADY_EXISTS);
+export const isMissing = hasStatus(GrpcStatus.NOT_FOUND);
+/** A write whose `lastUpdateTime` no longer holds. */
+export const isStaleWrite = hasStatus(GrpcStatus.FAILED_PRECONDITION);
+/** A transaction that lost to others every time it ran. */
+export const isContention = hasStatus(GrpcStatus.ABORTED);
+
+/** For `.catch`: lets one expected kind of error pass, and gives undefined for it. */
+export const ignoring = (isExpected: (error: unknown) => boolean) => (error: unknown) => {
+  if (!isExpected(error)) throw error;
+  return undefined;
+};
+
+const PERSONAL = /[^\s<@/]+@[^\s>/]+|\b\d[\d -]{4,}\d\b/g;
+
+/** An error in words fit for a log. Mail servers and gateways quote addresses and numbers back. */
+export const describeError = (error: unknown): string =>
+  (error instanceof Error ? (error.stack ?? error.message) : String(error))
+    .slice(0, 2_000)
+    .replace(PERSONAL, '[hidden]');

@@ -1,0 +1,3 @@
+import type { Work } from '../../workers/jobs';
+
+export const paymentWork: Work = {};
