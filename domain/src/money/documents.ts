@@ -7,6 +7,7 @@ export interface Payment {
   id: string;
   orderId: string;
   buyerId: string;
+  title: string;
   amount: number;
   /** A `surplus` charge came late, second or for the wrong amount, and goes back by itself. */
   state: 'open' | 'accepted' | 'declined' | 'surplus';

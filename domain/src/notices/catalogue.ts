@@ -6,7 +6,7 @@ import { disputeNotices } from '../orders/disputeNotices';
 import { orderNotices } from '../orders/notices';
 import { trustNotices } from '../trust/notices';
 import { wardrobeNotices } from '../wardrobes/notices';
-import type { Notice } from './notice';
+import type { Notice, NoticeTopic } from './notice';
 
 const declared = {
   ...orderNotices,
@@ -29,11 +29,19 @@ export type News<T extends NoticeType = NoticeType> = {
   [K in T]: { type: K; payload: Payloads[K] };
 }[T];
 
-export type Notification = News & { id: string; userId: string; read: boolean; createdAt: Date };
+export type Notification = News & {
+  id: string;
+  userId: string;
+  topic: NoticeTopic;
+  read: boolean;
+  createdAt: Date;
+};
 
 export interface NoticeCollections {
   notifications: Notification;
 }
+
+export const topicOf = (type: NoticeType): NoticeTopic => notices[type].topic;
 
 export function describeNews<T extends NoticeType>({ type, payload }: News<T>, locale: Locale) {
   const kind: Notice<Payloads[T]> = notices[type];

@@ -30,6 +30,7 @@ export type OrderRefusal =
   | 'order_moved_on'
   | 'too_early_to_cancel'
   | 'tracking_number_length' // {carrier, digits}
+  | 'tracking_number_reused'
   | 'too_many_statements' // {max}
   | 'own_order';
 

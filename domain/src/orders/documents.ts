@@ -141,7 +141,7 @@ export interface Dispute {
 
 /** A buyer's holds, under their uid, kept apart so that Buy locks nothing else of theirs. */
 export interface Holds {
-  open: { orderId: string; endsAt: Date }[];
+  open: { orderId: string; itemId: string; endsAt: Date }[];
   /** Holds that ended without Pay being tapped. */
   abandoned: { endedAt: Date }[];
 }

@@ -160,6 +160,9 @@ function applies(event: OrderEvent, order: Order, now: Date): boolean {
   return from.includes(order.state) && (when?.(order, now) ?? true);
 }
 
+export const hasHappened = (order: Order, event: OrderEvent): boolean =>
+  order.timeline.some((entry) => entry.event === event);
+
 /** What will happen by itself if no one acts, and when. */
 export function pendingTimer(order: Order, now: Date): { event: OrderEvent; dueAt: Date } | null {
   for (const event of ORDER_EVENTS) {

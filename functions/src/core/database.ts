@@ -37,6 +37,15 @@ export class Database {
     return (await this.doc(name, id).get()).data();
   }
 
+  /** In one round trip. Missing documents are left out. */
+  async findAll<Name extends CollectionName>(name: Name, ids: string[]) {
+    if (ids.length === 0) return [];
+    const snapshots = await this.firestore.getAll(...ids.map((id) => this.doc(name, id)));
+    return snapshots
+      .filter(({ exists }) => exists)
+      .map((found) => found.data() as Collections[Name]);
+  }
+
   async list<T>(query: Query<T>): Promise<T[]> {
     return (await query.get()).docs.map((snapshot) => snapshot.data());
   }

@@ -10,6 +10,9 @@ import type {
 import type { Context } from './context';
 import type { Database } from './database';
 
+/** Firestore's types find dotted paths only in plain object types, not in interfaces. */
+type Plain<T> = T extends Date | unknown[] ? T : { [Key in keyof T]: Plain<T[Key]> };
+
 /**
  * One atomic change at one instant. Firestore wants all reads before any write, so writes wait
  * until the end: steps can read and write in any order, but no read sees this change's own writes.
@@ -58,7 +61,7 @@ export class Tx {
   update<Name extends CollectionName>(
     name: Name,
     id: string,
-    fields: UpdateData<Collections[Name]>,
+    fields: UpdateData<Plain<Collections[Name]>>,
     precondition: Precondition = { exists: true },
   ) {
     this.writes.push(() =>

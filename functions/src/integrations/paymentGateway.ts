@@ -46,6 +46,7 @@ export interface VerifiedAccount {
 
 /**
  * A rejected promise means "unknown": the call may or may not have taken effect.
+ * A call that has no answer after 20 seconds must reject.
  * Each `find` answers null only if the gateway never saw that id.
  */
 export interface PaymentGateway {

@@ -1,4 +1,11 @@
-import { describeNews, idOf, type Account, type News, type Notification } from '@danchu/domain';
+import {
+  describeNews,
+  idOf,
+  topicOf,
+  type Account,
+  type News,
+  type Notification,
+} from '@danchu/domain';
 import type { Context } from '../../core/context';
 import { describeError } from '../../core/errors';
 import type { Tx } from '../../core/transaction';
@@ -11,7 +18,14 @@ export function newNotification(
   subject: string,
   now: Date,
 ): Notification {
-  return { ...news, id: idOf(userId, news.type, subject), userId, read: false, createdAt: now };
+  return {
+    ...news,
+    id: idOf(userId, news.type, subject),
+    userId,
+    topic: topicOf(news.type),
+    read: false,
+    createdAt: now,
+  };
 }
 
 /** Sends a stored notification by mail and push. The list has it already, so a lost push is only logged. */

@@ -1,0 +1,111 @@
+import {
+  MAX_STATEMENTS_PER_SIDE,
+  Refusal,
+  type Dispute,
+  type Ruling,
+  type Statement,
+} from '@danchu/domain';
+import { requireOwnPhotos } from '../../core/caller';
+import type { Handler } from '../../core/dispatch';
+import { transact } from '../../core/transaction';
+import { suspendSeller } from '../trust/suspension';
+import { catchUp } from './deadlines';
+import { tellAbout } from './news';
+import { startReturn } from './returns';
+import { asParty, takeStep } from './steps';
+import { applyEvent } from './transition';
+
+function checkRoomForStatement({ statements }: Dispute, by: Statement['by']) {
+  if (statements.filter((statement) => statement.by === by).length >= MAX_STATEMENTS_PER_SIDE) {
+    throw new Refusal('too_many_statements', { max: MAX_STATEMENTS_PER_SIDE });
+  }
+}
+
+/** An order that went back to `paid` can be disputed again. What was said before stays. */
+function carryOver(earlier: Dispute | undefined): Statement[] {
+  if (!earlier) return [];
+  checkRoomForStatement(earlier, 'buyer');
+  const { note, photoKeys, createdAt, statements } = earlier;
+  const claim: Statement = {
+    id: String(createdAt.getTime()),
+    by: 'buyer',
+    note,
+    photoKeys,
+    createdAt,
+  };
+  return [claim, ...statements].sort((a, b) => a.createdAt.getTime() - b.createdAt.getTime());
+}
+
+export const dispute: Handler<'orders', 'dispute'> = (ctx, user, { orderId, ...claim }) =>
+  asParty(ctx, user, orderId, async (tx, order, side) => {
+    if (side !== 'buyer') throw new Refusal('not_allowed');
+    requireOwnPhotos(user, claim.photoKeys);
+    if (order.state === 'disputed') return;
+
+    await applyEvent(tx, order, 'dispute', side);
+    const { buyerId, sellerId, total, listing } = order;
+    tx.set('disputes', orderId, {
+      ...claim,
+      id: orderId,
+      orderId,
+      buyerId,
+      sellerId,
+      title: listing.title,
+      total,
+      statements: carryOver(await tx.find('disputes', orderId)),
+      state: 'open',
+      ruling: null,
+      createdAt: tx.now,
+      closedAt: null,
+    });
+  });
+
+export const addStatement: Handler<'orders', 'addStatement'> = (ctx, user, { orderId, ...words }) =>
+  asParty(ctx, user, orderId, async (tx, order, side) => {
+    requireOwnPhotos(user, words.photoKeys);
+    const current = await tx.get('disputes', orderId);
+    if (current.statements.some(({ id }) => id === words.id)) return;
+    if (current.state !== 'open') throw new Refusal('order_moved_on');
+    checkRoomForStatement(current, side);
+
+    tx.update('disputes', orderId, {
+      statements: [...current.statements, { ...words, by: side, createdAt: tx.now }],
+    });
+    const reader = side === 'buyer' ? order.sellerId : order.buyerId;
+    tellAbout(tx, order, reader, 'dispute_statement', current.statements.length);
+  });
+
+export const resolveDispute: Handler<'admin', 'resolveDispute'> = async (
+  ctx,
+  operator,
+  decision,
+) => {
+  const { orderId, outcome, reason, upheldReason, returnFirst } = decision;
+  const { buyerId, sellerId } = await catchUp(ctx, orderId);
+  if (operator.id === buyerId || operator.id === sellerId) throw new Refusal('own_order');
+
+  await transact(ctx, async (tx) => {
+    const [order, claim] = await Promise.all([
+      tx.get('orders', orderId),
+      tx.get('disputes', orderId),
+    ]);
+    const upheld = outcome === 'refund' ? (upheldReason ?? claim.reason) : null;
+    const ruling: Ruling = { by: 'operator', reason, upheld };
+    const details = { note: reason, ruling };
+
+    if (outcome === 'release')
+      return takeStep(tx, order, 'operator', ['release', 'resume'], details);
+
+    const isRepeat = order.state !== 'disputed' || (returnFirst && order.itemReturn !== null);
+    const wasSuspendedAtReturn = order.itemReturn?.ruling.upheld === 'counterfeit';
+    if (returnFirst)
+      await takeStep(tx, order, 'operator', ['ask_return'], {
+        note: reason,
+        changes: startReturn(ruling, null, tx.now),
+      });
+    else await takeStep(tx, order, 'operator', ['refund'], details);
+
+    if (upheld === 'counterfeit' && !isRepeat && !wasSuspendedAtReturn)
+      await suspendSeller(tx, sellerId, { reason, orderId });
+  });
+};

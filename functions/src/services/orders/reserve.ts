@@ -1,0 +1,94 @@
+import {
+  availability,
+  isAwaitingMarket,
+  Refusal,
+  type Input,
+  type Item,
+  type User,
+} from '@danchu/domain';
+import type { Timestamp } from 'firebase-admin/firestore';
+import type { Context } from '../../core/context';
+import type { Handler } from '../../core/dispatch';
+import { ignoring, isMissing, isStaleWrite } from '../../core/errors';
+import { transact } from '../../core/transaction';
+import { catchUp } from './deadlines';
+import { checkRoomForHold, readHolds } from './holds';
+import { newPurchase } from './newOrder';
+
+type Offer = Input<'orders', 'reserve'>;
+
+const MAX_TRIES = 5;
+
+function checkForSale(item: Item, seen: Offer, now: Date) {
+  if (!item.listed) throw new Refusal('item_unavailable');
+  if (isAwaitingMarket(item, now)) throw new Refusal('market_not_open');
+  if (item.price !== seen.price || item.shippingFee !== seen.shippingFee) {
+    throw new Refusal('price_changed', { priceWon: item.price, shippingFeeWon: item.shippingFee });
+  }
+}
+
+/** Takes the item if it is still as it was read. Gives no order id if lapsed holds had to be ended first. */
+async function placeHold(
+  ctx: Context,
+  buyer: User,
+  item: Item,
+  lastUpdateTime: Timestamp | undefined,
+) {
+  const { orderId, lapsed } = await transact(ctx, async (tx) => {
+    const [holds, suspension] = await Promise.all([
+      readHolds(tx, buyer.id),
+      tx.find('suspensions', item.sellerId),
+    ]);
+    if (suspension) throw new Refusal('item_unavailable');
+    const lapsed = holds.open.filter((hold) => hold.endsAt <= tx.now);
+    if (lapsed.length > 0) return { lapsed };
+    checkRoomForHold(holds, item.id, tx.now);
+
+    const order = newPurchase(ctx.db.newId(), item, buyer.id, tx.now);
+    const { id, holdEndsAt } = order;
+    tx.update(
+      'items',
+      item.id,
+      { ...availability(item, { liveOrder: { id, holdEndsAt } }), updatedAt: tx.now },
+      { lastUpdateTime },
+    );
+    tx.create('orders', id, order);
+    tx.set('holds', buyer.id, {
+      ...holds,
+      open: [...holds.open, { orderId: id, itemId: item.id, endsAt: holdEndsAt }],
+    });
+    return { orderId: id, lapsed };
+  });
+  for (const hold of lapsed) await catchUp(ctx, hold.orderId);
+  return orderId;
+}
+
+/** The order's id, or nothing if something changed underfoot and it is worth another try. */
+async function tryToReserve(ctx: Context, buyer: User, offer: Offer): Promise<string | undefined> {
+  // Read outside the transaction: a crowd that locks one item keeps each other waiting.
+  const snapshot = await ctx.db.doc('items', offer.itemId).get();
+  const item = snapshot.data();
+  if (!item) throw new Refusal('item_unavailable');
+  if (item.sellerId === buyer.id) throw new Refusal('own_item');
+
+  if (item.liveOrder) {
+    const order = await catchUp(ctx, item.liveOrder.id);
+    if (order.state === 'cancelled' || order.state === 'refunded') return undefined;
+    if (order.buyerId !== buyer.id)
+      throw new Refusal(item.listed ? 'just_sold' : 'item_unavailable');
+    return order.id;
+  }
+
+  checkForSale(item, offer, ctx.clock.now());
+  return placeHold(ctx, buyer, item, snapshot.updateTime).catch(
+    ignoring((error) => isStaleWrite(error) || isMissing(error)),
+  );
+}
+
+export const reserve: Handler<'orders', 'reserve'> = async (ctx, buyer, offer) => {
+  for (let tries = 0; tries < MAX_TRIES; tries += 1) {
+    const orderId = await tryToReserve(ctx, buyer, offer);
+    if (orderId) return { orderId };
+  }
+  throw new Refusal('busy');
+};
