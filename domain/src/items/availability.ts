@@ -18,6 +18,10 @@ export function availability(item: Causes, change: Partial<Causes> = {}) {
 export const isAwaitingMarket = (item: Pick<Item, 'opensAt'>, now: Date): boolean =>
   item.opensAt !== null && now < item.opensAt;
 
+/** With an order that is not cancelled, an item cannot be deleted and only its description can change. */
+export const hasOrder = ({ liveOrder, hiddenFor }: Causes): boolean =>
+  liveOrder !== null || hiddenFor.includes('refund');
+
 /** The smallest picture that stands for a listing. */
 export const coverKeyOf = (listing: Pick<Listing, 'thumbnailKey' | 'photoKeys'>): string | null =>
   listing.thumbnailKey ?? listing.photoKeys[0] ?? null;

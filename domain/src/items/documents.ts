@@ -1,3 +1,5 @@
+import type { SearchKeys } from '../search/keys';
+
 export const CATEGORIES = ['vintage', 'luxury', 'designer', 'handmade', 'overseas'] as const;
 export type Category = (typeof CATEGORIES)[number];
 
@@ -101,6 +103,8 @@ export interface Item extends Listing {
   likeCount: number;
   brandKey: string;
   sizeKey: string;
+  /** Always stored, and left out of search results and the device's cache. */
+  search?: SearchKeys;
   createdAt: Date;
   updatedAt: Date;
 }
@@ -112,7 +116,15 @@ export interface Like {
   createdAt: Date;
 }
 
+export const MAX_LIKES = 2_000;
+
+/** A member's likes, oldest first, under their uid. One read fills in every heart on every screen. */
+export interface LikeList {
+  itemIds: string[];
+}
+
 export interface ItemCollections {
   items: Item;
   likes: Like;
+  likeLists: LikeList;
 }

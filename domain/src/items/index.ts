@@ -1,3 +1,5 @@
 export * from './availability';
 export * from './calls';
 export * from './documents';
+export * from './listing';
+export * from './newItem';

@@ -1,3 +1,5 @@
 import type { Work } from '../../workers/jobs';
+import { renewSearchKeys } from '../search/renewKeys';
+import { dropLikesJob, likeRecount } from './likes';
 
-export const itemWork: Work = {};
+export const itemWork: Work = { jobs: [likeRecount.job, dropLikesJob], hourly: [renewSearchKeys] };

@@ -1,0 +1,55 @@
+/** Folded spellings of one thing. A title with any of them is found by all of them. */
+export const SYNONYMS: readonly (readonly string[])[] = [
+  ['자켓', '재킷', '쟈켓', 'jacket'],
+  ['후리스', '플리스', 'fleece'],
+  ['가디건', '카디건', 'cardigan'],
+  ['점퍼', '잠바'],
+  ['블레이저', '블레이져', 'blazer'],
+  ['코트', 'coat'],
+  ['맨투맨', '스웨트셔츠', '스웻셔츠'],
+  ['니트', 'knit'],
+  ['바지', '팬츠', 'pants'],
+  ['치마', '스커트', 'skirt'],
+  ['원피스', 'dress'],
+  ['운동화', '스니커즈', 'sneakers'],
+  ['부츠', 'boots'],
+  ['샌들', '샌달'],
+  ['목도리', '머플러'],
+  ['백팩', '배낭', 'backpack'],
+  ['가죽', '레더', 'leather'],
+  ['데님', 'denim'],
+  ['코듀로이', '골덴', '코르덴'],
+  ['캐시미어', '캐시미르', 'cashmere'],
+  ['빈티지', 'vintage'],
+  ['선글라스', '썬글라스'],
+  ['귀걸이', '귀고리'],
+  ['액세서리', '악세서리', '악세사리'],
+];
+
+/**
+ * Kinds of goods, each with the folded words that name it. They only make a search cheaper, and do
+ * that best when a title names one kind, so words that also describe (니트, 후드, 패딩) are left out.
+ */
+export const GARMENT_WORDS: Readonly<Record<string, readonly string[]>> = {
+  jacket: ['자켓', '재킷', '쟈켓', 'jacket', '블레이저', 'blazer'],
+  jumper: ['점퍼', '잠바', '파카', 'parka'],
+  coat: ['코트', 'coat'],
+  cardigan: ['가디건', '카디건', 'cardigan'],
+  sweater: ['스웨터', 'sweater'],
+  shirt: ['셔츠', 'shirt', '맨투맨'],
+  blouse: ['블라우스', 'blouse'],
+  vest: ['조끼', '베스트'],
+  trousers: ['바지', '팬츠', 'pants', '슬랙스', 'trousers', 'jeans'],
+  skirt: ['치마', '스커트', 'skirt'],
+  dress: ['원피스', 'dress'],
+  sneakers: ['운동화', '스니커즈', 'sneakers'],
+  boots: ['부츠', 'boots'],
+  shoes: ['구두', '로퍼', 'loafer'],
+  sandals: ['샌들', '샌달', 'sandal'],
+  bag: ['가방', '숄더백', '토트백', '크로스백', '플랩백', '백팩', '배낭', 'backpack'],
+  wallet: ['지갑', 'wallet'],
+  hat: ['모자', '볼캡', '비니', 'beanie'],
+  scarf: ['목도리', '머플러', '스카프', 'scarf'],
+  jewellery: ['목걸이', '귀걸이', '귀고리', '팔찌'],
+  watch: ['시계'],
+};

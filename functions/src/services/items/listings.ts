@@ -1,0 +1,93 @@
+import { isDeepStrictEqual } from 'node:util';
+import {
+  hasOrder,
+  inSeoul,
+  listingOf,
+  newItem,
+  Refusal,
+  storedListing,
+  type Item,
+  type Listing,
+  type User,
+} from '@danchu/domain';
+import { FieldValue } from 'firebase-admin/firestore';
+import { requireOwnPhotos } from '../../core/caller';
+import type { Handler } from '../../core/dispatch';
+import { transact, type Tx } from '../../core/transaction';
+import { enqueue } from '../../workers/jobs';
+import { placeInMarket, takeOutOfMarket } from '../markets/placement';
+import { announceNewItem } from '../wardrobes/newItem';
+import { dropLikesJob } from './likes';
+
+/** Read inside the transaction, so that nothing slips in between a suspension and its hiding of items. */
+async function requireGoodStanding(tx: Tx, seller: User) {
+  if (await tx.find('suspensions', seller.id)) throw new Refusal('seller_suspended');
+}
+
+function requireOwner(seller: User, item: Item) {
+  if (item.sellerId !== seller.id) throw new Refusal('not_allowed');
+}
+
+/** What the schema cannot know: whose photos they are, and which year it is. */
+function checkListing(seller: User, { photoKeys, thumbnailKey, evidence }: Listing, now: Date) {
+  requireOwnPhotos(seller, [...photoKeys, thumbnailKey]);
+  if (evidence.boughtYear !== null && evidence.boughtYear > inSeoul(now).getFullYear()) {
+    throw new Refusal('invalid_input', { field: 'evidence.boughtYear', problem: 'invalid_year' });
+  }
+}
+
+export const publish: Handler<'items', 'publish'> = (ctx, seller, { id, marketId, ...listing }) =>
+  transact(ctx, async (tx) => {
+    checkListing(seller, listing, tx.now);
+    const published = await tx.find('items', id);
+    if (published) {
+      requireOwner(seller, published);
+      return { itemId: id };
+    }
+    await requireGoodStanding(tx, seller);
+
+    const placement = marketId ? await placeInMarket(tx, seller, marketId, id) : {};
+    const item = newItem({ id, sellerId: seller.id, ...placement }, listing, tx.now);
+    tx.create('items', id, item);
+    if (!marketId) await announceNewItem(tx, seller, item);
+    return { itemId: id };
+  });
+
+export const edit: Handler<'items', 'edit'> = (ctx, seller, { itemId, ...changes }) =>
+  transact(ctx, async (tx) => {
+    const item = await tx.get('items', itemId);
+    requireOwner(seller, item);
+    await requireGoodStanding(tx, seller);
+
+    const keepsCover = (changes.photoKeys ?? item.photoKeys)[0] === item.photoKeys[0];
+    const thumbnailKey = keepsCover ? item.thumbnailKey : null;
+    const edited = listingOf({ ...item, thumbnailKey, ...changes });
+    const redescribed = listingOf({ ...item, description: edited.description });
+    if (hasOrder(item) && !isDeepStrictEqual(edited, redescribed)) {
+      throw new Refusal('item_has_order');
+    }
+    checkListing(seller, edited, tx.now);
+    tx.update('items', itemId, { ...storedListing(edited), updatedAt: tx.now });
+  });
+
+/** Deletes an item that has no order, with its place in a market and its likes. */
+export async function deleteItem(tx: Tx, item: Item) {
+  await takeOutOfMarket(tx, item);
+  tx.delete('items', item.id);
+  enqueue(tx, dropLikesJob, item.id, { itemId: item.id });
+}
+
+export const remove: Handler<'items', 'remove'> = (ctx, seller, { itemId }) =>
+  transact(ctx, async (tx) => {
+    const item = await tx.find('items', itemId);
+    if (!item) return;
+    requireOwner(seller, item);
+    if (hasOrder(item)) throw new Refusal('item_has_order');
+    // The listings are what the operator reviews.
+    await requireGoodStanding(tx, seller);
+
+    await deleteItem(tx, item);
+    if (seller.wardrobe.pinnedItemIds.includes(itemId)) {
+      tx.merge('users', seller.id, { wardrobe: { pinnedItemIds: FieldValue.arrayRemove(itemId) } });
+    }
+  });
