@@ -8,11 +8,13 @@ export interface Benefit {
 
 export const DEFAULT_CAP_PER_ORDER = 30_000;
 
+export const PROMOTION_KINDS = ['coupon', 'payout_bonus'] as const;
+
 export interface Promotion extends Benefit {
   id: string;
   title: string;
   bannerKey: string | null;
-  kind: 'coupon' | 'payout_bonus';
+  kind: (typeof PROMOTION_KINDS)[number];
   startsAt: Date;
   endsAt: Date;
   active: boolean;

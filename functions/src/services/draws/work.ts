@@ -1,3 +1,9 @@
 import type { Work } from '../../workers/jobs';
+import { entrantRecount } from './entries';
+import { drawLostJob, resumeDrawJob } from './run';
+import { drawStateSweep } from './schedule';
 
-export const drawWork: Work = {};
+export const drawWork: Work = {
+  jobs: [entrantRecount.job, resumeDrawJob, drawLostJob],
+  everyMinute: [drawStateSweep],
+};

@@ -1,3 +1,4 @@
 import type { Work } from '../../workers/jobs';
+import { couponExpiryJob } from './coupons';
 
-export const promotionWork: Work = {};
+export const promotionWork: Work = { jobs: [couponExpiryJob] };
