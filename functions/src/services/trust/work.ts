@@ -1,3 +1,5 @@
 import type { Work } from '../../workers/jobs';
+import { buyerFiguresJob } from './record';
+import { standingJobs } from './standingJobs';
 
-export const trustWork: Work = {};
+export const trustWork: Work = { jobs: [buyerFiguresJob, ...standingJobs] };
