@@ -1,3 +1,5 @@
 export * from './calls';
+export * from './directory';
 export * from './documents';
+export * from './followerHistory';
 export * from './notices';

@@ -1,1 +1,18 @@
-export const wardrobeNotices = {};
+import { notice } from '../notices/notice';
+import { paths } from '../notices/paths';
+
+interface NewItem {
+  itemId: string;
+  title: string;
+  nickname: string;
+  photoKey: string | null;
+}
+
+export const wardrobeNotices = {
+  new_item: notice<NewItem>({
+    topic: 'following',
+    path: ({ itemId }) => paths.item(itemId),
+    ko: ({ nickname, title }) => [`${nickname}님 옷장에 새 상품이 올라왔어요`, title],
+    en: ({ nickname, title }) => [`New in ${nickname}’s wardrobe`, title],
+  }),
+};

@@ -1,0 +1,88 @@
+import { after, MINUTE, type News } from '@danchu/domain';
+import { FieldPath, type Query, type WriteBatch } from 'firebase-admin/firestore';
+import type { Context } from '../../core/context';
+import { isAlreadyThere } from '../../core/errors';
+import { newJob, type JobKind } from '../../workers/jobs';
+import { groupDeliveryJob, type GroupNews } from './groupDelivery';
+import { newNotification } from './notify';
+
+const READERS_PER_BATCH = 490;
+/** Well inside a function's time limit. The next sweep carries on from the cursor. */
+const TURN = 3 * MINUTE;
+
+interface Broadcast<Row> {
+  /** Equality filters only: it is walked in id order, which needs no composite index. */
+  audience: Query<Row>;
+  /** The field of each row that holds the reader's uid. */
+  readerField: keyof Row & string;
+  exceptUserId?: string;
+  news: News;
+  /** Names the occasion. No one hears of one type of news about one subject twice. */
+  subject: string;
+}
+
+function batchFor({ db, clock }: Context, group: GroupNews): WriteBatch {
+  const now = clock.now();
+  const batch = db.firestore.batch();
+  for (const userId of group.userIds) {
+    const notification = newNotification(userId, group.news, group.subject, now);
+    batch.create(db.doc('notifications', notification.id), notification);
+  }
+  const delivery = newJob(groupDeliveryJob, db.newId(), group, now);
+  return batch.create(db.doc('jobs', delivery.id), delivery);
+}
+
+async function notYetTold({ db, clock }: Context, { userIds, news, subject }: GroupNews) {
+  const stored = await db.firestore.getAll(
+    ...userIds.map((userId) =>
+      db.doc('notifications', newNotification(userId, news, subject, clock.now()).id),
+    ),
+  );
+  return userIds.filter((_, index) => !stored[index]?.exists);
+}
+
+/** Nearly always the whole group is new to the news, so it looks who is not only after a clash. */
+async function tellOnce(
+  ctx: Context,
+  group: GroupNews,
+  commit: (batch?: WriteBatch) => Promise<void>,
+): Promise<void> {
+  if (group.userIds.length === 0) return commit();
+  try {
+    await commit(batchFor(ctx, group));
+  } catch (error) {
+    if (!isAlreadyThere(error)) throw error;
+    await tellOnce(ctx, { ...group, userIds: await notYetTold(ctx, group) }, commit);
+  }
+}
+
+/**
+ * A job that tells an audience of any size. Each batch commits with the job's cursor and with the
+ * job that pushes and mails it, so a crash loses no one. `plan` runs again at each resumption, and
+ * gives null once the news is no longer true.
+ */
+export function defineFanOut<Payload extends object, Row>(
+  name: string,
+  plan: (ctx: Context, payload: Payload) => Promise<Broadcast<Row> | null> | Broadcast<Row> | null,
+): JobKind<Payload> {
+  return {
+    name,
+    lane: 'bulk',
+    async run(ctx, payload, { cursor, checkpoint }) {
+      const broadcast = await plan(ctx, payload);
+      if (!broadcast) return;
+      const { audience, readerField, exceptUserId, news, subject } = broadcast;
+      const turnEndsAt = after(ctx.clock.now(), TURN);
+      const rows = audience.orderBy(FieldPath.documentId()).select(readerField);
+      const rest = cursor ? rows.startAfter(cursor) : rows;
+
+      for await (const page of ctx.db.pages(rest, READERS_PER_BATCH)) {
+        const readers = new Set(page.map((row): string => row.get(readerField)));
+        const userIds = [...readers].filter((userId) => userId !== exceptUserId);
+        const lastId = page.at(-1)?.id ?? '';
+        await tellOnce(ctx, { userIds, news, subject }, (batch) => checkpoint(lastId, batch));
+        if (ctx.clock.now() >= turnEndsAt) return { againAt: ctx.clock.now() };
+      }
+    },
+  };
+}
