@@ -1,0 +1,93 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { colors, radius, size, space } from '../theme';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface Props extends Pick<TouchableProps, 'aria-label' | 'disabled' | 'ref'> {
+  label: string;
+  onPress: () => unknown;
+  selected?: boolean;
+  role?: 'button' | 'radio' | 'checkbox';
+  icon?: LucideIcon;
+  /** A cross or a chevron after the label. */
+  trailingIcon?: LucideIcon;
+}
+
+/** A browser calls a button that is on "pressed"; a phone calls it "selected". */
+const BUTTON_STATE = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
+
+export function Chip({
+  label,
+  onPress,
+  selected,
+  role = 'button',
+  icon: Icon,
+  trailingIcon: TrailingIcon,
+  ...rest
+}: Props) {
+  const ink = selected ? colors.textInverse : colors.text;
+  const state =
+    role === 'button' ? { [BUTTON_STATE]: selected } : { 'aria-checked': selected === true };
+  return (
+    <Touchable role={role} {...state} {...rest} onPress={() => onPress()} style={styles.target}>
+      <View style={[styles.chip, selected && styles.selected, rest.disabled && styles.disabled]}>
+        {Icon && <Icon size={size.smallIcon} color={ink} />}
+        <Text
+          variant="control"
+          tone={selected ? 'inverse' : 'main'}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+        {TrailingIcon && <TrailingIcon size={14} color={ink} />}
+      </View>
+    </Touchable>
+  );
+}
+
+/** Chips inside a gutter. They run off the screen's edge to show that they scroll, or they `wrap`. */
+export function ChipRow({ wrap, children }: { wrap?: boolean; children: ReactNode }) {
+  if (wrap) return <View style={styles.wrapping}>{children}</View>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrolling}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minWidth: size.touch,
+    maxWidth: 280,
+    minHeight: size.touch,
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: 36,
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.text, backgroundColor: colors.text },
+  disabled: { opacity: 0.45 },
+  label: { flexShrink: 1 },
+  wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.gutter },
+  scrolling: { gap: space.sm, paddingHorizontal: space.gutter },
+});

@@ -1,0 +1,85 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, size, space } from '../theme';
+import { CountBadge } from './CountBadge';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  caption?: string;
+  icon?: LucideIcon;
+  /** In place of the icon: an avatar or a photo. */
+  leading?: ReactNode;
+  value?: string;
+  count?: number;
+  /** A control of its own, beside what `onPress` covers. It takes the chevron's place. */
+  trailing?: ReactNode;
+  danger?: boolean;
+  onPress?: () => unknown;
+}
+
+export function ListRow({
+  title,
+  caption,
+  icon: Icon,
+  leading,
+  value,
+  count = 0,
+  trailing,
+  danger,
+  onPress,
+}: Props) {
+  const content = (
+    <>
+      {Icon ? (
+        <Icon size={size.icon} strokeWidth={1.8} color={danger ? colors.danger : colors.textSoft} />
+      ) : (
+        leading
+      )}
+      <View style={styles.words}>
+        <Text tone={danger ? 'danger' : 'main'}>{title}</Text>
+        {caption ? (
+          <Text variant="caption" tone="muted">
+            {caption}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text tone="muted" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      <CountBadge count={count} />
+      {onPress && !trailing && <ChevronRight size={18} color={colors.strongLine} />}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable onPress={() => onPress()} style={styles.main}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.control,
+    paddingVertical: space.md,
+  },
+  words: { flex: 1 },
+  value: { maxWidth: '50%' },
+});

@@ -1,0 +1,61 @@
+import { Image, type ImageProps } from 'expo-image';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useServices } from '../integrations/services';
+import { colors, radius, size } from '../theme';
+
+interface Props extends Pick<ImageProps, 'contentFit' | 'priority' | 'allowDownscaling'> {
+  mediaKey: string | null | undefined;
+  /** A picture on the device, shown in the stored one's place. */
+  localUri?: string;
+  /** What it shows. Leave it out where the words beside it say so. */
+  label?: string;
+  /** Width over height. */
+  ratio?: number;
+  rounded?: number;
+  style?: StyleProp<ViewStyle>;
+  /** Drawn over the photo. */
+  children?: ReactNode;
+}
+
+export function Photo({
+  mediaKey,
+  localUri,
+  label = '',
+  ratio,
+  rounded = radius.photo,
+  style,
+  children,
+  ...rest
+}: Props) {
+  const { media } = useServices();
+  const uri = localUri ?? (mediaKey ? media?.urlFor(mediaKey) : undefined);
+  const [brokenUri, setBrokenUri] = useState<string>();
+
+  return (
+    <View style={[styles.frame, { aspectRatio: ratio, borderRadius: rounded }, style]}>
+      {uri && uri !== brokenUri ? (
+        <Image
+          {...rest}
+          source={uri}
+          recyclingKey={uri}
+          accessible={label !== ''}
+          accessibilityLabel={label}
+          onError={() => setBrokenUri(uri)}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <View style={[StyleSheet.absoluteFill, styles.missing]}>
+          {mediaKey ? <ImageOff size={size.icon} color={colors.strongLine} /> : null}
+        </View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', backgroundColor: colors.inset },
+  missing: { alignItems: 'center', justifyContent: 'center' },
+});

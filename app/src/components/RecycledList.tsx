@@ -1,0 +1,1 @@
+export { FlashList as RecycledList, type FlashListRef as ListHandle } from '@shopify/flash-list';

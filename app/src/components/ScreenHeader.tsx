@@ -1,0 +1,71 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { commonText, useText } from '../i18n';
+import { useGo } from '../shell/go';
+import { useIsPushed } from '../shell/screenContext';
+import { space } from '../theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface ScreenHeaderProps {
+  /** It also names the browser's tab. */
+  title?: string;
+  /** Drawn in the title's place: the logo, a search box, or null for nothing. */
+  heading?: ReactNode;
+  /** `IconButton`s at the right. */
+  actions?: ReactNode;
+  /** In place of going back a screen. */
+  onBack?: () => void;
+}
+
+export function ScreenHeader({ title, heading, actions, onBack }: ScreenHeaderProps) {
+  const hasBack = useIsPushed() || onBack !== undefined;
+  if (!hasBack && !title && !heading && !actions) return null;
+  return (
+    <View style={styles.header}>
+      {hasBack && <BackButton onPress={onBack} />}
+      <View style={styles.title}>
+        {heading === undefined && title ? (
+          <Text variant={hasBack ? 'heading' : 'title'} heading={1} numberOfLines={1}>
+            {title}
+          </Text>
+        ) : (
+          heading
+        )}
+      </View>
+      {actions ? <View style={styles.actions}>{actions}</View> : null}
+    </View>
+  );
+}
+
+function BackButton({ onPress }: { onPress?: () => void }) {
+  const t = useText(commonText);
+  const go = useGo();
+  return (
+    <IconButton
+      icon={ArrowLeft}
+      label={t('back')}
+      onPress={onPress ?? go.back}
+      style={styles.back}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 60,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.xs,
+  },
+  back: { marginLeft: -space.md },
+  title: { flex: 1 },
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: space.sm,
+    marginRight: -space.sm,
+  },
+});

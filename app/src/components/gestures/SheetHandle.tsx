@@ -1,0 +1,53 @@
+import X from 'lucide-react-native/icons/x';
+import { createContext, use } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { commonText, useText } from '../../i18n';
+import { colors, radius, space } from '../../theme';
+import { IconButton } from '../IconButton';
+import type { SheetProps } from '../Sheet';
+import { Text } from '../Text';
+
+/** The library takes its handle as a component, with no way to pass it props. */
+export const SheetHandleContext = createContext<Pick<SheetProps, 'title' | 'onClose'> | null>(null);
+
+/** The top of a sheet, by which it is dragged. */
+export function SheetHandle() {
+  const t = useText(commonText);
+  const sheet = use(SheetHandleContext);
+  if (!sheet) return null;
+  return (
+    <View style={styles.handle}>
+      <View style={styles.grip} />
+      <View style={styles.row}>
+        <Text variant="heading" heading={2} style={styles.title}>
+          {sheet.title}
+        </Text>
+        <IconButton icon={X} label={t('close')} onPress={sheet.onClose} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: {
+    paddingTop: space.sm,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  grip: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    borderRadius: radius.pill,
+    backgroundColor: colors.line,
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.gutter,
+    paddingRight: space.sm,
+    paddingVertical: space.xs,
+  },
+  title: { flex: 1 },
+});

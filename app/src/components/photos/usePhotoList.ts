@@ -1,0 +1,116 @@
+import { Refusal } from '@danchu/domain';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { useServices } from '../../integrations/services';
+import { encodePhoto, type EncodedPhoto, type Picture } from './encodePhoto';
+import { pickPhotos, recoverPhotos, type PhotoSource } from './pickPhotos';
+import { isPending, localCopyOf, newPendingKey, uploadPhoto } from './uploads';
+
+export interface ListedPhoto {
+  key: string;
+  file?: EncodedPhoto;
+  progress?: number;
+  failed?: boolean;
+}
+
+/** Why the last picture was not added. */
+type Problem = Refusal | 'notAPicture' | 'cameraUnavailable' | `${PhotoSource}Denied`;
+
+interface Options {
+  keys: string[];
+  onChange: (keys: string[]) => void;
+  /** With 1, a new photo takes the old one's place. */
+  max: number;
+}
+
+/** Picks, encodes and uploads the photos behind a list of media keys. */
+export function usePhotoList({ keys, onChange, max }: Options) {
+  const { media } = useServices();
+  const [uploads, setUploads] = useState<Record<string, ListedPhoto>>({});
+  const [problem, setProblem] = useState<Problem | null>(null);
+
+  // Uploads end in any order, often several between two renders.
+  const latest = useRef(keys);
+  useLayoutEffect(() => {
+    latest.current = keys;
+  }, [keys]);
+
+  function change(next: string[]) {
+    latest.current = next;
+    onChange(next);
+  }
+
+  function replace(key: string, ...replacements: string[]) {
+    if (!latest.current.includes(key)) return;
+    change(latest.current.flatMap((listed) => (listed === key ? replacements : listed)));
+  }
+
+  async function upload({ key, file }: ListedPhoto) {
+    if (!media || !file) return;
+    const report = (state: Partial<ListedPhoto>) =>
+      setUploads((all) => ({ ...all, [key]: { key, file, ...state } }));
+    report({ progress: 0 });
+    try {
+      replace(
+        key,
+        await uploadPhoto(media, file, { onProgress: (progress) => report({ progress }) }),
+      );
+    } catch {
+      report({ failed: true });
+    }
+  }
+
+  async function add(pictures: Picture[]) {
+    if (pictures.length === 0) return;
+    const [kept, displaced] =
+      max === 1 ? [[], latest.current.filter((key) => !isPending(key))] : [latest.current, []];
+    const added = pictures
+      .slice(0, max - kept.length)
+      .map((picture) => ({ picture, key: newPendingKey() }));
+    if (added.length < pictures.length) setProblem(new Refusal('too_many_photos', { max }));
+    change([...kept, ...added.map(({ key }) => key)]);
+
+    // One at a time: ten decoded camera photos would take half a gigabyte.
+    for (const { picture, key } of added) {
+      try {
+        void upload({ key, file: await encodePhoto(picture) });
+      } catch {
+        replace(key, ...displaced);
+        setProblem('notAPicture');
+      }
+    }
+  }
+
+  async function pick(source: PhotoSource) {
+    const room = max === 1 ? 1 : max - latest.current.length;
+    if (room <= 0) return setProblem(new Refusal('too_many_photos', { max }));
+    setProblem(null);
+    try {
+      const picked = await pickPhotos(source, room);
+      if (picked === 'denied') setProblem(`${source}Denied`);
+      else await add(picked);
+    } catch {
+      setProblem(source === 'camera' ? 'cameraUnavailable' : 'notAPicture');
+    }
+  }
+
+  const addRecovered = useEffectEvent(add);
+  useEffect(() => void recoverPhotos().then((pictures) => addRecovered(pictures)), []);
+
+  return {
+    photos: keys.map((key): ListedPhoto => uploads[key] ?? { key, file: localCopyOf(key) }),
+    isConnected: media !== undefined,
+    problem,
+    pick,
+    retry: upload,
+    remove(key: string) {
+      setProblem(null);
+      replace(key);
+    },
+    move(key: string, index: number) {
+      const others = latest.current.filter((listed) => listed !== key);
+      change([...others.slice(0, index), key, ...others.slice(index)]);
+    },
+  };
+}
+
+export type PhotoList = ReturnType<typeof usePhotoList>;

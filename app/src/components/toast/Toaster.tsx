@@ -1,0 +1,86 @@
+import { SECOND } from '@danchu/domain';
+import Bell from 'lucide-react-native/icons/bell';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ToastManager, { Toast } from 'toastify-react-native';
+import type { ToastContent } from '.';
+import { colors, floatingShadow, radius, size, space } from '../../theme';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { useAnnouncement } from '../useAnnouncement';
+
+const ICONS = { success: CircleCheck, danger: CircleAlert, info: Bell };
+/** Under the header, where it hides neither Back nor a screen's main button. */
+const TOP_OFFSET = 60;
+
+function ToastView({ title, message, tone = 'info', onPress }: ToastContent) {
+  const Icon = ICONS[tone];
+  useAnnouncement(title ? `${title}. ${message}` : message);
+  const card = (
+    <View style={[styles.card, tone === 'danger' && styles.danger]}>
+      <Icon size={20} color={colors.textInverse} />
+      <View style={styles.words}>
+        {title ? (
+          <Text variant="control" tone="inverse">
+            {title}
+          </Text>
+        ) : null}
+        <Text variant={title ? 'caption' : 'control'} tone="inverse">
+          {message}
+        </Text>
+      </View>
+    </View>
+  );
+  const open = () => {
+    Toast.hide();
+    onPress?.();
+  };
+  return onPress ? (
+    <Touchable onPress={open} style={styles.within}>
+      {card}
+    </Touchable>
+  ) : (
+    <View style={styles.within}>{card}</View>
+  );
+}
+
+const views = { default: ({ props }: { props: ToastContent }) => <ToastView {...props} /> };
+
+export function Toaster({ toast }: { toast: ToastContent }) {
+  const { top } = useSafeAreaInsets();
+  useEffect(() => {
+    Toast.show({ props: toast, visibilityTime: (toast.tone === 'success' ? 3 : 5) * SECOND });
+  }, [toast]);
+  return (
+    <View style={[styles.lane, !toast.onPress && styles.untouchable]}>
+      <ToastManager
+        config={views}
+        useModal={false}
+        showProgressBar={false}
+        topOffset={top + TOP_OFFSET}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lane: { flex: 1, alignSelf: 'center', width: '90%', maxWidth: 440, pointerEvents: 'box-none' },
+  untouchable: { pointerEvents: 'none' },
+  within: { maxWidth: '100%' },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.touch,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.text,
+    boxShadow: floatingShadow,
+  },
+  danger: { backgroundColor: colors.danger },
+  words: { flexShrink: 1 },
+});

@@ -1,0 +1,7 @@
+import type { HolidayRefusal } from '@danchu/domain';
+import type { Phrases } from '../catalogue';
+
+export const holidayRefusals: Phrases<HolidayRefusal> = {
+  ko: {},
+  en: {},
+};

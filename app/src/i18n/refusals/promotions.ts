@@ -1,0 +1,7 @@
+import type { PromotionRefusal } from '@danchu/domain';
+import type { Phrases } from '../catalogue';
+
+export const promotionRefusals: Phrases<PromotionRefusal> = {
+  ko: {},
+  en: {},
+};
