@@ -10,6 +10,7 @@ export type SearchRefusal = 'price_range_reversed';
 export const SEARCH_SORTS = ['newest', 'price_asc', 'price_desc'] as const;
 export type SearchSort = (typeof SEARCH_SORTS)[number];
 
+export const MAX_SEARCH_LENGTH = 100;
 export const SEARCH_PAGE_SIZE = 20;
 /** The most documents that one call examines. */
 export const SEARCH_READ_CAP = 100;
@@ -23,7 +24,7 @@ const priceBoundField = v.pipe(
 /** What the filter sheet and the server both check. An empty field filters nothing. */
 export const searchSchema = v.pipe(
   v.object({
-    text: v.nullish(lineField({ min: 0, max: 100 }), ''),
+    text: v.nullish(lineField({ min: 0, max: MAX_SEARCH_LENGTH }), ''),
     category: v.nullish(choiceField(CATEGORIES), null),
     brand: v.nullish(lineField({ min: 0, max: MAX_BRAND_LENGTH }), ''),
     size: v.nullish(lineField({ min: 0, max: MAX_SIZE_LENGTH }), ''),

@@ -1,0 +1,249 @@
+import {
+  after,
+  availability,
+  CATEGORIES,
+  CONDITIONS,
+  HOUR,
+  listingSchema,
+  newItem,
+  SEARCH_PAGE_SIZE,
+  SEARCH_READ_CAP,
+  SEARCH_SORTS,
+  type Fields,
+  type Item,
+} from '@danchu/domain';
+import fc from 'fast-check';
+import * as v from 'valibot';
+import { expect, test, vi } from 'vitest';
+import { LISTING } from '../support/samples';
+import { OPENING_TIME, openShop, refusalOf, type Shop } from '../support/shop';
+
+type Search = Fields<'items', 'search'>;
+
+const itemOf = (index: number, fields: object = {}, age = index) =>
+  newItem(
+    { id: `item${1_000 + index}`, sellerId: 'seller' },
+    v.parse(listingSchema, { ...LISTING, photoKeys: ['seller/a.jpg'], ...fields }),
+    after(OPENING_TIME, -age),
+  );
+
+const itemsOf = (count: number, fields = (_index: number) => ({})) =>
+  Array.from({ length: count }, (_, index) => itemOf(index, fields(index)));
+
+const idsOf = (items: Item[]) => items.map(({ id }) => id);
+
+async function pagesOf(shop: Shop, search: Search) {
+  const pages: string[][] = [];
+  let cursor = search.cursor;
+  do {
+    const page = await shop.signedOut.call('items', 'search', { ...search, cursor });
+    pages.push(idsOf(page.items));
+    cursor = page.cursor;
+  } while (cursor);
+  return pages;
+}
+
+const found = async (shop: Shop, search: Search) => (await pagesOf(shop, search)).flat();
+
+test('published items are found by Korean as people type it', async () => {
+  const shop = openShop();
+  const seller = await shop.member();
+  const publish = async (title: string, brand: string, size = 'M') =>
+    (await shop.item(seller, { title, brand, size })).id;
+  const flap = await publish('샤넬 클래식 플랩백', '샤넬', 'F');
+  const jacket = await publish('트위드 재킷', 'Hermès');
+
+  const decomposed = '샤넬'.normalize('NFD');
+  for (const text of ['샤넬 ', '플랩', 'CHANEL', '클래식플랩백', '플랩백 샤넬', decomposed]) {
+    expect(await found(shop, { text }), text).toEqual([flap]);
+  }
+  const bag = await publish('샤넬가방', '공방');
+  expect(await found(shop, { text: '가방' })).toEqual([bag]);
+  expect(await found(shop, { text: '자켓' })).toEqual([jacket]);
+  expect(await found(shop, { text: 'hermes' })).toEqual([jacket]);
+  expect(await found(shop, { brand: '에르메스' })).toEqual([jacket]);
+  expect(await found(shop, { size: '프리' })).toEqual([flap]);
+  expect(await found(shop, { text: '?!' })).toEqual([]);
+
+  const { items } = await shop.signedOut.call('items', 'search', { text: '플랩' });
+  const { search, ...shown } = await shop.get('items', flap);
+  expect(search?.grams).toContain('플랩');
+  expect(items).toEqual([shown]);
+});
+
+test.each(SEARCH_SORTS)('45 items of one price and time page through once by %s', async (sort) => {
+  const shop = openShop();
+  const items = Array.from({ length: 45 }, (_, index) => itemOf(index, {}, 0));
+  await shop.insert('items', items);
+
+  const pages = await pagesOf(shop, { sort });
+  expect(pages.map((page) => page.length)).toEqual([20, 20, 5]);
+  expect(pages.flat().sort()).toEqual(idsOf(items));
+});
+
+test('a cursor outlives the item that it stopped at', async () => {
+  const shop = openShop();
+  const items = itemsOf(25);
+  await shop.insert('items', items);
+  const { cursor } = await shop.signedOut.call('items', 'search', {});
+  await shop.db.doc('items', items[19]!.id).delete();
+
+  expect(await found(shop, { cursor })).toEqual(idsOf(items.slice(20)));
+});
+
+test('a call that meets its read cap says where to go on', async () => {
+  const shop = openShop();
+  const decoys = itemsOf(2 * SEARCH_READ_CAP, (index) => ({ title: index % 2 ? '체크' : '린넨' }));
+  const match = itemOf(decoys.length, { title: '린넨 체크' });
+  await shop.insert('items', [...decoys, match]);
+
+  expect(await pagesOf(shop, { text: '체크 린넨' })).toEqual([[], [match.id]]);
+});
+
+test('a brand, a colour, a garment and a price range read only their matches', async () => {
+  const shop = openShop();
+  const items = itemsOf(16 * 21, (index) => ({
+    brand: index & 1 ? 'Gucci' : 'Prada',
+    title: `${index & 2 ? '블랙' : '네이비'} ${index & 4 ? '재킷' : '코트'}`,
+    price: index & 8 ? 90_000 : 10_000,
+  }));
+  await shop.insert('items', items);
+  const list = vi.spyOn(shop.db, 'list');
+
+  const search = { text: '구찌 블랙 자켓', minPrice: '50,000원' };
+  const page = await shop.signedOut.call('items', 'search', search);
+  expect(page.items).toHaveLength(SEARCH_PAGE_SIZE);
+  expect(list.mock.settledResults.flatMap(({ value }) => value)).toHaveLength(SEARCH_PAGE_SIZE);
+});
+
+test('a market piece is available from its opening', async () => {
+  const shop = openShop();
+  const piece = { ...itemOf(0), opensAt: after(OPENING_TIME, HOUR) };
+  await shop.insert('items', [piece]);
+
+  expect(await found(shop, {})).toEqual([piece.id]);
+  expect(await found(shop, { availableOnly: true })).toEqual([]);
+  shop.clock.advance(HOUR);
+  expect(await found(shop, { availableOnly: true })).toEqual([piece.id]);
+});
+
+test('keys of an older version are renewed by the sweep', async () => {
+  const shop = openShop();
+  const stale = { ...itemOf(0), search: { grams: [], brand: null, garment: null, version: 0 } };
+  await shop.insert('items', [stale]);
+
+  expect(await found(shop, { text: '리바이스' })).toEqual([]);
+  await shop.settle();
+  expect(await found(shop, { text: '리바이스' })).toEqual([stale.id]);
+});
+
+test.each([
+  [{ minPrice: 2_000, maxPrice: 1_000 }, 'maxPrice', 'price_range_reversed'],
+  [{ minPrice: '3.5만' }, 'minPrice', 'not_whole_won'],
+  [{ cursor: '1:1:a/b' }, 'cursor', 'invalid_value'],
+])('%j is refused at its field', async (search, field, problem) => {
+  const refusal = await refusalOf(openShop().signedOut.call('items', 'search', search));
+  expect(refusal).toEqual({ code: 'invalid_input', field, problem });
+});
+
+// The brute force knows each thing by its row of spellings, and shares no code with search.
+const BRANDS = [
+  ['샤넬', 'CHANEL'],
+  ['꼼데가르송', 'CDG', '꼼데'],
+  ['Hermès', '에르메스', 'hermes'],
+  ['실과바늘'],
+];
+const WORDS = [
+  ['자켓', '재킷'],
+  ['후리스', '플리스'],
+  ['가방'],
+  ['울'],
+  ['트위드'],
+  ['90s'],
+  ['oversized'],
+];
+const SIZES = [
+  ['F', 'free', '프리'],
+  ['M', 'm사이즈'],
+  ['270', '270mm'],
+];
+const PRICES = [1_000, 35_000, 35_010, 900_000];
+const STATES = {
+  active: {},
+  reserved: { liveOrder: { id: 'order', holdEndsAt: after(OPENING_TIME, HOUR) } },
+  sold: { liveOrder: { id: 'order', holdEndsAt: null } },
+  hidden: { hiddenFor: ['moderation' as const] },
+};
+
+const spelled = (rows: string[][]) =>
+  fc.constantFrom(...rows.flatMap((row) => row.map((text) => ({ row, text }))));
+const seldom = <T>(value: fc.Arbitrary<T>) =>
+  fc.oneof({ arbitrary: fc.constant(undefined), weight: 4 }, { arbitrary: value, weight: 1 });
+
+const pieces = fc.record({
+  words: fc.array(spelled(WORDS), { minLength: 1, maxLength: 5 }),
+  glue: fc.constantFrom(' ', ''),
+  brand: spelled(BRANDS),
+  size: spelled(SIZES),
+  category: fc.constantFrom(...CATEGORIES),
+  condition: fc.constantFrom(...CONDITIONS),
+  price: fc.constantFrom(...PRICES),
+  age: fc.nat(20),
+  state: fc.constantFrom('active', 'active', 'reserved', 'sold', 'hidden'),
+});
+
+const queries = fc.record({
+  words: fc.array(spelled([...WORDS, ...BRANDS]), { maxLength: 3 }),
+  brand: seldom(spelled(BRANDS)),
+  size: seldom(spelled(SIZES)),
+  category: seldom(fc.constantFrom(...CATEGORIES)),
+  condition: seldom(fc.constantFrom(...CONDITIONS)),
+  minPrice: seldom(fc.constantFrom(1_000, 35_000)),
+  maxPrice: seldom(fc.constantFrom(35_000, 900_000)),
+  availableOnly: fc.boolean(),
+  sort: fc.constantFrom(...SEARCH_SORTS),
+});
+
+test.each([1, 2, 3])('search equals a brute-force filter over catalogue %i', async (seed) => {
+  const shop = openShop();
+  const catalogue = fc.sample(pieces, { seed, numRuns: 30 + 20 * seed }).map((piece, index) => {
+    const title = piece.words.map(({ text }) => text).join(piece.glue);
+    const fields = { ...piece, title, brand: piece.brand.text, size: piece.size.text };
+    const item = itemOf(index, fields, piece.age);
+    return { ...piece, index, item: { ...item, ...availability(item, STATES[piece.state]) } };
+  });
+  await shop.insert(
+    'items',
+    catalogue.map(({ item }) => item),
+  );
+
+  let longest = 0;
+  const property = fc.asyncProperty(queries, async ({ words, brand, size, ...plain }) => {
+    const expected = catalogue
+      .filter((piece) => {
+        const named = [...piece.words, piece.brand].map(({ row }) => row);
+        return (
+          (plain.availableOnly ? piece.state === 'active' : piece.state !== 'hidden') &&
+          words.every(({ row }) => named.includes(row)) &&
+          (!brand || brand.row === piece.brand.row) &&
+          (!size || size.row === piece.size.row) &&
+          (!plain.category || plain.category === piece.category) &&
+          (!plain.condition || plain.condition === piece.condition) &&
+          piece.price >= (plain.minPrice ?? 0) &&
+          piece.price <= (plain.maxPrice ?? Infinity)
+        );
+      })
+      .sort((a, b) => {
+        const cheapestFirst = a.price - b.price || a.index - b.index;
+        if (plain.sort === 'price_asc') return cheapestFirst;
+        return (plain.sort === 'newest' && a.age - b.age) || -cheapestFirst;
+      });
+
+    const text = words.map((word) => word.text).join(' ');
+    const pages = await pagesOf(shop, { ...plain, text, brand: brand?.text, size: size?.text });
+    expect(pages.flat()).toEqual(expected.map(({ item }) => item.id));
+    longest = Math.max(longest, pages.length);
+  });
+  await fc.assert(property, { seed, numRuns: 40 });
+  expect(longest).toBeGreaterThan(1);
+});
