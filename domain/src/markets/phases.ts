@@ -1,0 +1,20 @@
+import { after, DAY, MINUTE } from '../time';
+import type { Market } from './documents';
+
+/** How long a market counts as live. What is left after that stays on sale in the wardrobe. */
+export const MARKET_LENGTH = DAY;
+export const MARKET_REMINDER_LEAD = 10 * MINUTE;
+
+export type MarketPhase = 'draft' | 'called_off' | 'coming' | 'live' | 'past';
+
+export function marketPhase(
+  { state, opensAt }: Pick<Market, 'state' | 'opensAt'>,
+  now: Date,
+): MarketPhase {
+  if (state !== 'announced') return state;
+  if (now < opensAt) return 'coming';
+  return now < after(opensAt, MARKET_LENGTH) ? 'live' : 'past';
+}
+
+export const hasMarketOpened = (market: Pick<Market, 'state' | 'opensAt'>, now: Date): boolean =>
+  market.state === 'announced' && now >= market.opensAt;

@@ -1,0 +1,110 @@
+import {
+  after,
+  DAY,
+  hasMarketOpened,
+  MAX_MARKET_DAYS_AHEAD,
+  Refusal,
+  type Market,
+} from '@danchu/domain';
+import { requireOwnPhotos } from '../../core/caller';
+import type { Handler } from '../../core/dispatch';
+import { transact, type Tx } from '../../core/transaction';
+import { enqueue } from '../../workers/jobs';
+import { announcementJob, tellThoseWaiting } from './news';
+import { requireOwnMarket } from './ownership';
+import { changePieces, revealedAt, withdrawn } from './pieces';
+import { scheduleReminder } from './reminders';
+
+function requireTimeAhead(opensAt: Date, now: Date) {
+  if (opensAt <= now) throw new Refusal('market_time_passed');
+  if (opensAt > after(now, MAX_MARKET_DAYS_AHEAD * DAY))
+    throw new Refusal('market_too_far_ahead', { days: MAX_MARKET_DAYS_AHEAD });
+}
+
+async function requireGoodStanding(tx: Tx, sellerId: string) {
+  if (await tx.find('suspensions', sellerId)) throw new Refusal('seller_suspended');
+}
+
+function revise(tx: Tx, market: Market, change: Partial<Market>): Market {
+  const fields = { ...change, revision: market.revision + 1 };
+  tx.update('markets', market.id, fields);
+  return { ...market, ...fields };
+}
+
+async function move(tx: Tx, market: Market, opensAt: Date) {
+  if (hasMarketOpened(market, tx.now)) throw new Refusal('market_already_open');
+  requireTimeAhead(opensAt, tx.now);
+  const moved = revise(tx, market, { opensAt });
+  await changePieces(tx, market, () => ({ opensAt }));
+  if (moved.state !== 'announced') return;
+  tellThoseWaiting(tx, moved, 'market_moved');
+  scheduleReminder(tx, moved);
+}
+
+export const saveMarket: Handler<'wardrobes', 'saveMarket'> = (ctx, seller, input) =>
+  transact(ctx, async (tx) => {
+    const { id, opensAt, ...details } = input;
+    requireOwnPhotos(seller, [details.coverKey]);
+    await requireGoodStanding(tx, seller.id);
+
+    const stored = await tx.find('markets', id);
+    if (!stored) {
+      requireTimeAhead(opensAt, tx.now);
+      return tx.create('markets', id, {
+        ...input,
+        sellerId: seller.id,
+        itemIds: [],
+        state: 'draft',
+        featured: false,
+        revision: 0,
+        createdAt: tx.now,
+      });
+    }
+    const market = { ...requireOwnMarket(seller, stored), ...details };
+    tx.update('markets', id, details);
+    if (opensAt.getTime() !== market.opensAt.getTime()) await move(tx, market, opensAt);
+  });
+
+export const announceMarket: Handler<'wardrobes', 'announceMarket'> = (ctx, seller, { marketId }) =>
+  transact(ctx, async (tx) => {
+    const market = requireOwnMarket(seller, await tx.find('markets', marketId));
+    if (market.state === 'announced') return;
+    await requireGoodStanding(tx, seller.id);
+    if (market.itemIds.length === 0) throw new Refusal('market_empty');
+    requireTimeAhead(market.opensAt, tx.now);
+
+    const announced = revise(tx, market, { state: 'announced', featured: true });
+    await changePieces(tx, market, revealedAt(tx.now));
+    enqueue(tx, announcementJob, marketId, { marketId, nickname: seller.nickname });
+    if (market.state === 'called_off') tellThoseWaiting(tx, announced, 'market_moved');
+    scheduleReminder(tx, announced);
+  });
+
+export const callOffMarket: Handler<'wardrobes', 'callOffMarket'> = (ctx, seller, { marketId }) =>
+  transact(ctx, async (tx) => {
+    const market = requireOwnMarket(seller, await tx.find('markets', marketId));
+    if (market.state === 'called_off') return;
+    if (market.state === 'draft') throw new Refusal('market_not_announced');
+    if (hasMarketOpened(market, tx.now)) throw new Refusal('market_already_open');
+
+    const calledOff = revise(tx, market, { state: 'called_off', featured: false });
+    await changePieces(tx, market, withdrawn);
+    tellThoseWaiting(tx, calledOff, 'market_called_off');
+  });
+
+export const dissolveMarket: Handler<'wardrobes', 'dissolveMarket'> = (ctx, seller, { marketId }) =>
+  transact(ctx, async (tx) => {
+    const stored = await tx.find('markets', marketId);
+    if (!stored) return;
+    const market = requireOwnMarket(seller, stored);
+    if (market.state === 'announced') throw new Refusal('market_still_announced');
+    await requireGoodStanding(tx, seller.id);
+
+    const revealed = revealedAt(tx.now);
+    await changePieces(tx, market, (piece, place) => ({
+      ...revealed(piece, place),
+      marketId: null,
+      opensAt: null,
+    }));
+    tx.delete('markets', marketId);
+  });
