@@ -34,10 +34,29 @@ export interface Account {
   blockedIds: string[];
 }
 
+export const MAX_ADDRESSES = 20;
+
 export interface Address extends PostalAddress {
   id: string;
   userId: string;
   isDefault: boolean;
+}
+
+/** An address's latest code, under the hash of the address. No client can read it. */
+export interface SignInCode {
+  salt: string;
+  hash: string;
+  sentAt: Date;
+  triesLeft: number;
+  requests: { madeAt: Date }[];
+  /** Firestore's time-to-live removes it then, when its requests no longer count. */
+  expiresAt: Date;
+}
+
+/** All that is left of a deleted account, under its uid. Buy obeys it at once. */
+export interface Departure {
+  id: string;
+  createdAt: Date;
 }
 
 export interface AccountCollections {
@@ -45,4 +64,6 @@ export interface AccountCollections {
   accounts: Account;
   addresses: Address;
   nicknames: { userId: string };
+  signInCodes: SignInCode;
+  departures: Departure;
 }

@@ -1,3 +1,4 @@
 import type { Work } from '../../workers/jobs';
+import { forgetMemberJob } from './deletion';
 
-export const accountWork: Work = {};
+export const accountWork: Work = { jobs: [forgetMemberJob] };
