@@ -46,7 +46,7 @@ describe('a pasted holiday table', () => {
       'ambiguous_date_on_line',
       { line: 5, value: '03/05/2028' },
     ],
-    ['28.5.2,a', 'ambiguous_date_on_line', { line: 1, value: '28.5.2' }],
+    ['28.05.02,a', 'ambiguous_date_on_line', { line: 1, value: '28.05.02' }],
     ['2028-02-30,a\n2028-03-01,b', 'unreadable_date_on_line', { line: 1, value: '2028-02-30' }],
     ['5월 5일,어린이날', 'unreadable_date_on_line', { line: 1, value: '5월 5일' }],
     ['Date,Name\n46878,a', 'unreadable_date_on_line', { line: 2, value: '46878' }],

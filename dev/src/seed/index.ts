@@ -1,0 +1,3 @@
+export { seedDemo } from './demo';
+export { openMarketSoon } from './markets';
+export { seedOperator } from './members';

@@ -1,0 +1,67 @@
+import type { DemoPiece } from '../pieces';
+
+export const JUN_PIECES: DemoPiece[] = [
+  {
+    id: 'helmut-denim',
+    title: '[48] 헬무트랭 1998 로우 데님 자켓 아카이브',
+    facts: ['vintage', 'Helmut Lang', '48', 'good', 620_000],
+    look: ['denimJacket', 'denim', '#27364f'],
+    description: '본인 시기 이탈리아 생산분입니다. 페이딩이 막 시작된 상태예요.',
+    views: ['brand_label', 'care_label'],
+    story: '아카이브를 모으기 시작하게 만든 첫 옷입니다.',
+    evidence: { era: '1990s', boughtFrom: '오사카 아카이브숍', boughtYear: 2019 },
+  },
+  {
+    id: 'cdg-blazer',
+    title: '꼼데가르송 옴므플러스 AD2002 울 축융 자켓',
+    facts: ['vintage', 'Comme des Garcons', 'M', 'good', 430_000],
+    look: ['blazer', 'tweed', '#2f3038'],
+    description: '축융 가공 특유의 주름이 살아 있습니다. 수선 이력 없어요.',
+    evidence: { era: '2000s' },
+  },
+  {
+    id: 'issey-bomber',
+    title: '80s 이세이미야케 코튼 봄버 머스터드',
+    facts: ['vintage', 'Issey Miyake', 'L', 'fair', 780_000],
+    look: ['bomber', 'plain', '#b98a33'],
+    description: '어깨에 햇빛 바램이 있습니다. 사진으로 꼭 확인해 주세요.',
+    views: ['brand_label', 'flaw'],
+    story: '3년을 찾아다니다 후쿠오카에서 만났어요.',
+    evidence: { era: '1980s' },
+  },
+  {
+    id: 'yohji-shirt',
+    title: '요지야마모토 뿌르옴므 레이온 셔츠 3',
+    facts: ['vintage', 'Yohji Yamamoto', '3', 'good', 265_000],
+    look: ['shirt', 'plain', '#232325'],
+    description: '찰랑이는 레이온 소재의 롱 셔츠입니다. 색 빠짐 적어요.',
+    evidence: { era: '2000s' },
+  },
+  {
+    id: 'kapital-jeans',
+    title: '캐피탈 센츄리 데님 32 일본 매장판',
+    facts: ['overseas', 'Kapital', '32', 'good', 340_000],
+    look: ['jeans', 'denim', '#4b4038'],
+    description: '고지마 본점에서 샀습니다. 한 번 물세탁했어요.',
+    evidence: { purchaseCountry: '일본', soldOutInShops: true },
+  },
+  {
+    id: 'paf-hoodie',
+    title: '포스트아카이브팩션 5.0 후디 센터 그레이',
+    facts: ['designer', 'Post Archive Faction', 'L', 'like_new', 175_000],
+    look: ['hoodie', 'plain', '#7d8083'],
+    description: '실내에서 두 번 입었습니다. 택 보관 중이에요.',
+  },
+  {
+    id: 'needles-cardigan',
+    title: '니들스 모헤어 가디건 퍼플 M',
+    facts: ['overseas', 'Needles', 'M', 'good', 245_000],
+    look: ['cardigan', 'check', '#5d4479', '#d7c9a6'],
+    sale: {
+      buyer: 'siwoo',
+      daysAgo: 12,
+      state: 'confirmed',
+      review: [5, '영상에서 보던 옷을 제가 입게 되다니. 상태 최고예요.'],
+    },
+  },
+];

@@ -1,0 +1,63 @@
+import type { DemoPiece } from '../pieces';
+
+export const NARI_PIECES: DemoPiece[] = [
+  {
+    id: 'polene-bag',
+    title: '폴렌느 넘버원 나노 토프 (파리 매장 구매)',
+    facts: ['overseas', 'Polene', 'FREE', 'like_new', 410_000],
+    look: ['handbag', 'leather', '#a08d7a'],
+    description: '파리 매장에서 산 가격 그대로 올려요. 스트랩, 더스트백, 영수증 있습니다.',
+    views: ['hardware', 'receipt'],
+    story: '비 오는 날 한 시간 줄 서서 샀어요.',
+    evidence: { purchaseCountry: '프랑스', soldOutInShops: true },
+  },
+  {
+    id: 'sezane-cardigan',
+    title: '세잔 가스파드 가디건 레드 S 국내 미입고',
+    facts: ['overseas', 'Sezane', 'S', 'new', 118_000],
+    look: ['cardigan', 'plain', '#b8352f'],
+    description: '색깔별로 샀다가 하나 내놓아요. 앞뒤로 돌려 입을 수 있어요.',
+    evidence: { purchaseCountry: '프랑스', soldOutInShops: true },
+  },
+  {
+    id: 'rouje-dress',
+    title: 'Rouje 가뱅 랩원피스 그린 플라워 36',
+    facts: ['overseas', 'Rouje', '55', 'like_new', 139_000],
+    look: ['dress', 'floral', '#3f6b50', '#f3e9d2'],
+    description: '여름휴가 때 두 번 입었어요. 허리끈으로 품을 조절할 수 있습니다.',
+    story: '니스 바닷가에서 입었던 원피스예요.',
+    evidence: { purchaseCountry: '프랑스' },
+  },
+  {
+    id: 'apc-skirt',
+    title: '아페쎄 데님 스커트 인디고 36',
+    facts: ['overseas', 'A.P.C.', '55', 'good', 88_000],
+    look: ['skirt', 'denim', '#2f4468'],
+    description: '마레 지구 매장에서 샀어요. 물 빠짐이 거의 없습니다.',
+    evidence: { purchaseCountry: '프랑스' },
+  },
+  {
+    id: 'merci-tote',
+    title: '(새상품) 메르시 파리 에코백 카키',
+    facts: ['overseas', 'Merci', 'FREE', 'new', 36_000],
+    look: ['tote', 'plain', '#7b7d58', '#f0e8d6'],
+    description: '선물용으로 넉넉히 사 와서 하나 남았어요.',
+    evidence: { purchaseCountry: '프랑스' },
+  },
+  {
+    id: 'acne-scarf',
+    title: '아크네 스튜디오 모헤어 체크 머플러 라일락',
+    facts: ['overseas', 'Acne Studios', 'FREE', 'like_new', 210_000],
+    look: ['scarf', 'check', '#b5a1cf', '#e8c95c'],
+    description: '스톡홀름 본점에서 샀어요. 지금은 품절된 색이에요.',
+    evidence: { purchaseCountry: '스웨덴', soldOutInShops: true },
+  },
+  {
+    id: 'paraboot-loafers',
+    title: '파라부트 오르세 로퍼 블랙 4',
+    facts: ['overseas', 'Paraboot', '240', 'good', 295_000],
+    look: ['loafers', 'leather', '#222020'],
+    description: '길들이는 고생은 제가 다 했어요. 굽 마모 적습니다.',
+    evidence: { purchaseCountry: '프랑스' },
+  },
+];
