@@ -1,0 +1,17 @@
+export { call } from './call';
+export * from './clock';
+export * from './cursors';
+export * from './descriptions';
+export * from './failure';
+export { useOnline } from './online';
+export * from './queryClient';
+export * from './reads';
+export * from './results';
+export * from './useAction';
+export * from './useFetchedPages';
+export * from './useKeptAnswer';
+export * from './useListener';
+export * from './usePages';
+export * from './useRead';
+export * from './useReadState';
+export * from './writes';

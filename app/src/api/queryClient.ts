@@ -1,0 +1,48 @@
+import { MINUTE, type CollectionName } from '@danchu/domain';
+import { QueryClient, replaceEqualDeep } from '@tanstack/react-query';
+import { documentOf, type Description, type Row } from './descriptions';
+
+/** How long an answer that no screen shows stays in memory. */
+export const VISIT = 30 * MINUTE;
+
+/** An unchanged answer keeps its identity, and a changed list keeps that of its unchanged rows. */
+const keepIfEqual = (previous: unknown, next: unknown) =>
+  replaceEqualDeep(previous, next) === previous ? previous : next;
+
+/** Every answer of this visit, under `[description]`. */
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      gcTime: VISIT,
+      retry: false,
+      refetchOnWindowFocus: false,
+      structuralSharing: keepIfEqual,
+    },
+  },
+});
+
+/**
+ * Files a list's rows as single documents too, so that opening one draws at once, offline as well.
+ * Returns the rows, with the object already known in place of each that has not changed.
+ */
+export const shareRows = <T extends Row>(collection: CollectionName, rows: T[]): T[] =>
+  rows.map((row) => queryClient.setQueryData<T>([documentOf(collection, row.id)], row) ?? row);
+
+/** The same for the device's copy of a list, which fills gaps only and counts as out of date. */
+export function shareKeptRows(collection: CollectionName, rows: Row[]) {
+  for (const row of rows) {
+    const key = [documentOf(collection, row.id)];
+    if (queryClient.getQueryData(key) === undefined)
+      queryClient.setQueryData(key, row, { updatedAt: 0 });
+  }
+}
+
+/** After a change: reads again what is not live, for a whole collection or for one description. */
+export const refresh = (...subjects: (CollectionName | Description)[]): Promise<unknown> =>
+  Promise.all(
+    subjects.map((subject) =>
+      queryClient.invalidateQueries({
+        queryKey: [typeof subject === 'string' ? { collection: subject } : subject],
+      }),
+    ),
+  );

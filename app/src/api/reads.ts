@@ -1,0 +1,59 @@
+import { send } from './call';
+import { requestCheck } from './checkRequests';
+import type { AnswerTo, Description, Listenable, Row } from './descriptions';
+import { Failure } from './failure';
+import { firebase } from './firebase';
+import { requireOnline } from './online';
+import { shareRows } from './queryClient';
+
+const shared = <D extends Description>(description: D, answer: unknown) =>
+  (description.kind === 'query'
+    ? shareRows(description.collection, answer as Row[])
+    : answer) as AnswerTo<D>;
+
+async function ask(description: Description): Promise<unknown> {
+  if (description.kind === 'call')
+    return send(description.area, description.action, description.fields);
+  try {
+    return await (await firebase().database()).fetch(description);
+  } catch (error) {
+    if (error instanceof Failure) requestCheck('silence');
+    throw error;
+  }
+}
+
+/** The server's answer now. Throws a `Refusal` or a `Failure`. */
+export async function fetchOnce<D extends Description>(description: D): Promise<AnswerTo<D>> {
+  requireOnline();
+  return shared(description, await ask(description));
+}
+
+/**
+ * Each of the server's answers, until the returned function is called. With no connection it is
+ * silent, and carries on by itself later; after `onError` it has ended.
+ */
+export function listen<D extends Listenable>(
+  description: D,
+  onAnswer: (answer: AnswerTo<D>) => void,
+  onError: (error: Error) => void,
+): () => void {
+  let isStopped = false;
+  let stop: (() => void) | undefined;
+  firebase()
+    .database()
+    .then((database) => {
+      if (isStopped) return;
+      stop = database.listen(description, {
+        onAnswer: (answer) => onAnswer(shared(description, answer)),
+        onError,
+        onSilence: () => requestCheck('silence'),
+      });
+    })
+    .catch((error: unknown) => {
+      if (!isStopped) onError(error instanceof Failure ? error : new Failure('unexpected', error));
+    });
+  return () => {
+    isStopped = true;
+    stop?.();
+  };
+}

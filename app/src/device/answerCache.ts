@@ -1,0 +1,67 @@
+import { parseWithDates } from '@danchu/domain';
+import { useDevice, writeEntry } from './storage';
+
+/** Each has bounds of its own, so that a long browse of items cannot push the orders out. */
+export const SHELVES = {
+  documents: { maxEntries: 300, maxLength: 600_000 },
+  lists: { maxEntries: 60, maxLength: 1_200_000 },
+};
+
+export type Shelf = keyof typeof SHELVES;
+
+/** One answer may take this share of its shelf. */
+const LARGEST_SHARE = 1 / 4;
+
+/** `<saved at> <checksum> <JSON>` */
+const ENTRY_HEAD = /^(\d+) (\w+) /;
+
+/** FNV-1a. Screens trust a document's shape, so one that was altered in storage must not reach them. */
+function checksumOf(text: string): string {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < text.length; index += 1)
+    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  return (hash >>> 0).toString(36);
+}
+
+function jsonIn(entry: string): string | undefined {
+  const [head = '', , checksum] = ENTRY_HEAD.exec(entry) ?? [];
+  const json = entry.slice(head.length);
+  return checksum === checksumOf(json) ? json : undefined;
+}
+
+const savedAtOf = (entry: string) => Number(ENTRY_HEAD.exec(entry)?.[1] ?? 0);
+
+const entriesOn = (shelf: string) =>
+  Object.entries(useDevice.getState().entries).filter(([name]) => name.startsWith(`${shelf}/`));
+
+function dropOldest(owner: string | null, shelf: Shelf) {
+  const { maxEntries, maxLength } = SHELVES[shelf];
+  const newestFirst = entriesOn(shelf)
+    .map(([name, entry]) => ({ name, length: entry.length, savedAt: savedAtOf(entry) }))
+    .reverse()
+    .sort((a, b) => b.savedAt - a.savedAt);
+  let total = 0;
+  for (const [index, { name, length }] of newestFirst.entries()) {
+    total += length;
+    if (index >= maxEntries || total > maxLength) writeEntry(owner, name, null);
+  }
+}
+
+export function saveAnswer(owner: string | null, shelf: Shelf, key: string, answer: unknown) {
+  const json = JSON.stringify(answer);
+  const fits = json.length <= SHELVES[shelf].maxLength * LARGEST_SHARE;
+  writeEntry(owner, `${shelf}/${key}`, fits ? `${Date.now()} ${checksumOf(json)} ${json}` : null);
+  dropOldest(owner, shelf);
+}
+
+/** Undefined if the device has no sound copy. */
+export function savedAnswer(shelf: Shelf, key: string): unknown {
+  const json = jsonIn(useDevice.getState().entries[`${shelf}/${key}`] ?? '');
+  return json === undefined ? undefined : parseWithDates(json);
+}
+
+export function dropCorruptAnswers() {
+  const { owner } = useDevice.getState();
+  for (const [name, entry] of Object.keys(SHELVES).flatMap(entriesOn))
+    if (jsonIn(entry) === undefined) writeEntry(owner, name, null);
+}

@@ -1,0 +1,92 @@
+import {
+  bioField,
+  MAX_BIO_LENGTH,
+  mediaKeyField,
+  NICKNAME_LENGTH,
+  nicknameField,
+} from '@danchu/domain';
+import { useState } from 'react';
+import * as v from 'valibot';
+import { call, commit, updating, useOnline } from '../../api';
+import { Button } from '../../components/Button';
+import { ErrorMessage } from '../../components/ErrorMessage';
+import { Field } from '../../components/forms/Field';
+import { Input } from '../../components/forms/Input';
+import { LeaveGuard } from '../../components/forms/LeaveGuard';
+import { TextField } from '../../components/forms/TextField';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
+import { PhotoField } from '../../components/photos/PhotoField';
+import { Screen } from '../../components/Screen';
+import { showToast } from '../../components/toast';
+import { commonText, useText } from '../../i18n';
+import { accountText } from '../../i18n/text/account';
+import { useMember } from '../../session';
+import { useGo } from '../../shell/go';
+
+/** An operator's nickname is one that members may not take, and can stay as it is. */
+const schemaKeeping = (nickname: string) =>
+  v.object({
+    avatarKey: v.nullable(mediaKeyField),
+    nickname: v.lazy((typed) => (typed === nickname ? v.string() : nicknameField)),
+    bio: bioField,
+  });
+
+export function ProfileScreen() {
+  const t = useText(accountText);
+  const common = useText(commonText);
+  const go = useGo();
+  const isOnline = useOnline();
+  const { user, account } = useMember();
+  const [schema] = useState(() => schemaKeeping(user.nickname));
+  const { control, ...form } = useSchemaForm({
+    schema,
+    defaultValues: { avatarKey: user.avatarKey, nickname: user.nickname, bio: user.bio },
+    async onSubmit(_typed, { nickname, ...ownFields }) {
+      if (nickname !== user.nickname) await call('account', 'changeNickname', { nickname });
+      await commit(updating('users', user.id, ownFields));
+      showToast(t('profileSaved'));
+      go.back();
+    },
+  });
+
+  return (
+    <Screen
+      title={t('editProfile')}
+      width="form"
+      footer={
+        <>
+          <ErrorMessage error={form.error} />
+          <Button
+            label={common('save')}
+            busy={form.isSubmitting}
+            disabled={!isOnline}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <PhotoField control={control} name="avatarKey" label={t('avatar')} round optional />
+      <TextField
+        control={control}
+        name="nickname"
+        label={t('nickname')}
+        countTo={NICKNAME_LENGTH.max}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <TextField
+        control={control}
+        name="bio"
+        label={t('bio')}
+        placeholder={t('bioExample')}
+        countTo={MAX_BIO_LENGTH}
+        multiline
+        optional
+      />
+      <Field label={t('email')} hint={t('emailHint')}>
+        <Input label={t('email')} value={account.email} readOnly />
+      </Field>
+      <LeaveGuard form={form} />
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { useIsFocused, useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { ReadView } from '../components/ReadView';
+import { Screen } from '../components/Screen';
+import { AccessGate } from './AccessGate';
+import { ErrorBoundary } from './ErrorBoundary';
+import { isTab, type RouteName } from './routes';
+import { useScreenCode } from './screenCode';
+import {
+  FocusContext,
+  ScreenContext,
+  type LeaveQuestion,
+  type ScreenHandle,
+} from './screenContext';
+
+function useScreenHandle(name: RouteName): ScreenHandle {
+  const navigation = useNavigation();
+  const [questions, setQuestions] = useState<LeaveQuestion[]>([]);
+  usePreventRemove(questions.length > 0, ({ data }) =>
+    questions.at(-1)?.(() => navigation.dispatch(data.action)),
+  );
+  return useMemo(
+    () => ({
+      isPushed: !isTab(name),
+      setTitle: (title) => navigation.setOptions({ title }),
+      guard(ask) {
+        setQuestions((others) => [...others, ask]);
+        return () => setQuestions((all) => all.filter((other) => other !== ask));
+      },
+    }),
+    [name, navigation],
+  );
+}
+
+function LateScreen({ name, params }: { name: RouteName; params: object | undefined }) {
+  const code = useScreenCode(name);
+  if (code.status === 'ready') return <code.data {...params} />;
+  return (
+    <Screen>
+      <ReadView read={code}>{() => null}</ReadView>
+    </Screen>
+  );
+}
+
+/** What the navigator draws for every route: its screen, given plain props and contexts. */
+export function RouteHost() {
+  const route = useRoute();
+  const name = route.name as RouteName;
+  // The same element keeps a change of focus from redrawing the whole screen.
+  const screen = useMemo(
+    () => <LateScreen name={name} params={route.params} />,
+    [name, route.params],
+  );
+  return (
+    <ScreenContext value={useScreenHandle(name)}>
+      <FocusContext value={useIsFocused()}>
+        <ErrorBoundary>
+          <AccessGate name={name}>{screen}</AccessGate>
+        </ErrorBoundary>
+      </FocusContext>
+    </ScreenContext>
+  );
+}
