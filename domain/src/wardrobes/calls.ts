@@ -24,6 +24,8 @@ const followStep = action({
   access: 'member',
   rateLimit: FOLLOW_RATE,
   input: v.object({ influencerId: idField }),
+  /** A follower count taken from then on includes this change. */
+  result: returns<{ changedAt: Date }>(),
 });
 
 const usualSizeField = v.nullish(lineField({ min: 0, max: 10 }), '');
@@ -68,10 +70,7 @@ export const wardrobeActions = {
     }),
     result: returns<{ influencers: User[]; cursor: string | null }>(),
   }),
-  markRead: action({
-    access: 'member',
-    input: v.object({ notificationId: idField }),
-  }),
+  /** A single notification is marked by its reader's own write. */
   markAllRead: action({
     access: 'member',
     input: v.object({ topic: v.nullish(v.picklist(NOTICE_TOPICS), null) }),

@@ -12,7 +12,7 @@ export const wardrobeNotices = {
   new_item: notice<NewItem>({
     topic: 'following',
     path: ({ itemId }) => paths.item(itemId),
-    ko: ({ nickname, title }) => [`${nickname}님 옷장에 새 상품이 올라왔어요`, title],
+    ko: ({ nickname, title }) => [`${nickname} 님의 새 상품`, title],
     en: ({ nickname, title }) => [`New in ${nickname}’s wardrobe`, title],
   }),
 };

@@ -1,6 +1,6 @@
 import type { wardrobeActions } from '@danchu/domain';
 import type { Routes } from '../core/dispatch';
-import { markAllRead, markRead } from '../services/notifications/markRead';
+import { markAllRead } from '../services/notifications/markRead';
 import { findInfluencers } from '../services/wardrobes/directory';
 import { editWardrobe, pin } from '../services/wardrobes/editing';
 import { follow, markSeen, mute, unfollow } from '../services/wardrobes/follows';
@@ -13,6 +13,5 @@ export const wardrobeRoutes: Routes<'wardrobes', keyof typeof wardrobeActions> =
   editWardrobe,
   pin,
   findInfluencers,
-  markRead,
   markAllRead,
 };

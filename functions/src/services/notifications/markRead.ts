@@ -1,13 +1,6 @@
-import { Refusal } from '@danchu/domain';
 import type { Handler } from '../../core/dispatch';
 
 const PER_BATCH = 500;
-
-export const markRead: Handler<'wardrobes', 'markRead'> = async ({ db }, reader, input) => {
-  const notification = await db.find('notifications', input.notificationId);
-  if (notification?.userId !== reader.id) throw new Refusal('not_found');
-  if (!notification.read) await db.doc('notifications', notification.id).update({ read: true });
-};
 
 export const markAllRead: Handler<'wardrobes', 'markAllRead'> = async (
   { db },

@@ -32,6 +32,12 @@ async function removeFollow(ctx: Context, followerId: string, influencerId: stri
     .commit();
 }
 
+async function recount(ctx: Context, influencerId: string) {
+  const changedAt = ctx.clock.now();
+  await followerRecount.request(ctx, influencerId);
+  return { changedAt };
+}
+
 export const follow: Handler<'wardrobes', 'follow'> = async (ctx, member, { influencerId }) => {
   if (influencerId === member.id) throw new Refusal('cannot_follow_self');
   const [influencer, quietWindow] = await Promise.all([
@@ -54,15 +60,16 @@ export const follow: Handler<'wardrobes', 'follow'> = async (ctx, member, { infl
 
   // The list is in order of arrival, so of many follows at once just those past the limit go back.
   const account = await ctx.db.find('accounts', member.id);
-  const isPastLimit = account?.followedIds.slice(MAX_FOLLOWS).includes(influencerId);
-  if (isPastLimit) await removeFollow(ctx, member.id, influencerId);
-  await followerRecount.request(ctx, influencerId);
-  if (isPastLimit) throw new Refusal('too_many_follows', { max: MAX_FOLLOWS });
+  if (account?.followedIds.slice(MAX_FOLLOWS).includes(influencerId)) {
+    await unfollow(ctx, member, { influencerId });
+    throw new Refusal('too_many_follows', { max: MAX_FOLLOWS });
+  }
+  return recount(ctx, influencerId);
 };
 
 export const unfollow: Handler<'wardrobes', 'unfollow'> = async (ctx, member, { influencerId }) => {
   await removeFollow(ctx, member.id, influencerId);
-  await followerRecount.request(ctx, influencerId);
+  return recount(ctx, influencerId);
 };
 
 export const mute: Handler<'wardrobes', 'mute'> = async (ctx, member, { influencerId, muted }) => {

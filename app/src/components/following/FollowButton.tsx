@@ -1,0 +1,46 @@
+import type { User } from '@danchu/domain';
+import { useOnline } from '../../api';
+import { useText } from '../../i18n';
+import { followingText } from '../../i18n/text/following';
+import { useMemberAction, useMyId } from '../../session';
+import { Button, type ButtonProps } from '../Button';
+import { showError } from '../toast';
+import { setFollowing, useIsFollowing } from './followState';
+
+interface Props extends Pick<ButtonProps, 'style'> {
+  influencer: User | null | undefined;
+  /** Amber, where following is the screen's main action. */
+  primary?: boolean;
+}
+
+/** Draws nothing for yourself, or for someone who cannot be followed. */
+export function FollowButton({ influencer, ...rest }: Props) {
+  const myId = useMyId();
+  return influencer && influencer.id !== myId ? <Toggle influencer={influencer} {...rest} /> : null;
+}
+
+function Toggle({
+  influencer: { id, nickname, role, record },
+  primary,
+  style,
+}: Props & { influencer: User }) {
+  const t = useText(followingText);
+  const isOnline = useOnline();
+  const isFollowing = useIsFollowing(id);
+  const change = useMemberAction(({ user }, following: boolean) =>
+    setFollowing(user.id, id, following).catch(showError),
+  );
+  if (!isFollowing && (role !== 'influencer' || record.suspended)) return null;
+
+  return (
+    <Button
+      small
+      variant={isFollowing ? 'secondary' : primary ? 'primary' : 'dark'}
+      label={t(isFollowing ? 'following' : 'follow')}
+      aria-label={t(isFollowing ? 'followingName' : 'followName', { name: nickname })}
+      disabled={!isOnline}
+      onPress={() => change(!isFollowing)}
+      style={style}
+    />
+  );
+}

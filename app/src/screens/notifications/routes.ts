@@ -1,0 +1,11 @@
+import type { Routes } from '../../shell/route';
+
+export const notificationsRoutes: Routes<{
+  Notifications: undefined;
+}> = {
+  Notifications: {
+    path: 'notifications',
+    access: 'member',
+    load: async () => (await import('./NotificationsScreen')).NotificationsScreen,
+  },
+};
