@@ -6,6 +6,7 @@ import { send } from './call';
 import { onCheckRequest } from './checkRequests';
 import { awaitServerTime, serverNow, setServerTime } from './clock';
 import { firebase } from './firebase';
+import { queryClient } from './queryClient';
 
 const FIRST_RETRY = SECOND;
 const SLOWEST_RETRY = 8 * SECOND;
@@ -48,6 +49,7 @@ export function watchConnection(): () => void {
   }
 
   awaitServerTime();
+  queryClient.mount();
   // Left alone, React Query would follow the browser's events, and NetInfo would poll Google.
   onlineManager.setEventListener(() => () => undefined);
   NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -71,5 +73,6 @@ export function watchConnection(): () => void {
     stopNetInfo();
     foreground.remove();
     stopRequests();
+    queryClient.unmount();
   };
 }

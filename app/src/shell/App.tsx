@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { StandingWatcher } from '../components/sellers/StandingWatcher';
 import { ToastHost } from '../components/toast';
 import { ServicesContext, type Services } from '../integrations/services';
 import { useOwnership } from '../session/owner';
@@ -28,6 +29,7 @@ export function App(services: Services) {
           <ErrorBoundary key={signOuts}>
             <SessionKeeper />
             <PushReceiver />
+            <StandingWatcher />
             <OfflineFrame>
               <Navigation startsAtHome={signOuts > 0} />
             </OfflineFrame>

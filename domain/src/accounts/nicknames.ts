@@ -39,9 +39,18 @@ const POSING = new RegExp(
 /** Lower case alone would keep ß apart from ss. */
 const fold = (nickname: string) => nickname.normalize('NFKC').toUpperCase().toLowerCase();
 
+/** Emoji that spell, such as 🅰️ and the halves of a flag. Each range runs from A to Z. */
+const BOXED_LETTER = /[\u{1F170}-\u{1F189}\u{1F1E6}-\u{1F1FF}]\uFE0F?/gu;
+
+function unboxed(letter: string): string {
+  const point = letter.codePointAt(0) ?? 0;
+  return String.fromCharCode(0x61 + point - (point < 0x1f1e6 ? 0x1f170 : 0x1f1e6));
+}
+
 /** What a name reads as: its letters, without accents, emoji or punctuation between them. */
 const lettersOf = (nickname: string) =>
   fold(nickname)
+    .replace(BOXED_LETTER, unboxed)
     .replace(EMOJI, '')
     .normalize('NFKD')
     .replace(ACCENTED, '$1')

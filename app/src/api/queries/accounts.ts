@@ -6,10 +6,4 @@ export const addressesOf = (userId: string) =>
 
 /** One more than a tab's badge can show. */
 export const ordersWaitingOn = (userId: string) =>
-  queryOf('orders', {
-    where: [
-      ['waitsOn', '==', userId],
-      ['kind', '==', 'purchase'],
-    ],
-    limit: 100,
-  });
+  queryOf('orders', { where: [['waitsOn', '==', userId]], limit: 100 });
