@@ -1,0 +1,39 @@
+import type { Item } from '@danchu/domain';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { space, useIsWide } from '../../theme';
+import { ItemTile, type TileOptions } from './ItemTile';
+import { TileBlock, useTileColumns } from './TileBlock';
+
+/** One row of tiles that runs off the gutter. A mouse cannot swipe, so a wide screen shows what fits. */
+export function ItemShelf({ items, ...options }: TileOptions & { items: Item[] }) {
+  const columns = useTileColumns();
+  if (useIsWide()) {
+    return (
+      <TileBlock>
+        {items.slice(0, columns).map((item) => (
+          <ItemTile key={item.id} item={item} {...options} />
+        ))}
+      </TileBlock>
+    );
+  }
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.shelf}
+      contentContainerStyle={styles.tiles}
+    >
+      {items.map((item) => (
+        <View key={item.id} style={styles.tile}>
+          <ItemTile item={item} {...options} />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  shelf: { flexGrow: 0, marginHorizontal: -space.gutter },
+  tiles: { gap: space.md, paddingHorizontal: space.gutter },
+  tile: { width: 152 },
+});

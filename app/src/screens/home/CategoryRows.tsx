@@ -1,0 +1,61 @@
+import type { Item } from '@danchu/domain';
+import type { ReactNode } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import { ItemShelf } from '../../components/items/ItemShelf';
+import { TileSkeletons } from '../../components/items/TileBlock';
+import { ReadView } from '../../components/ReadView';
+import { Section } from '../../components/Section';
+import { useShownItems } from '../../components/sellers/useShownItems';
+import { categoryText, commonText, useText } from '../../i18n';
+import { homeText } from '../../i18n/text/home';
+import { useGo } from '../../shell/go';
+import { useCategoryRows } from './useCategoryRows';
+
+/** `afterFirst` waits for one row, so that a newcomer sees goods before anything is asked of them. */
+export function CategoryRows({ afterFirst }: { afterFirst: ReactNode }) {
+  return (
+    <ReadView read={useCategoryRows()} skeleton={<TileSkeletons />}>
+      {(rows) => {
+        const [first = <NoItems />, ...others] = rows.flatMap((items, index) =>
+          items.length > 0 ? <CategoryRow key={index} items={items} /> : [],
+        );
+        return (
+          <>
+            {first}
+            {afterFirst}
+            {others}
+          </>
+        );
+      }}
+    </ReadView>
+  );
+}
+
+function CategoryRow({ items }: { items: Item[] }) {
+  const t = useText(homeText);
+  const common = useText(commonText);
+  const categoryName = useText(categoryText);
+  const go = useGo();
+  const shown = useShownItems(items);
+  const category = shown[0]?.category;
+  if (!category) return null;
+
+  const seeAll = { label: common('seeAll'), onPress: () => go.to('Search', { category }) };
+  return (
+    <Section large title={categoryName(category)} caption={t(`about.${category}`)} action={seeAll}>
+      <ItemShelf items={shown} />
+    </Section>
+  );
+}
+
+function NoItems() {
+  const t = useText(homeText);
+  const go = useGo();
+  return (
+    <EmptyState
+      title={t('noItems')}
+      body={t('noItemsBody')}
+      action={{ label: t('sellFirst'), onPress: () => go.to('Sell') }}
+    />
+  );
+}
