@@ -13,6 +13,8 @@ export type MarketRefusal =
   | 'market_not_announced'
   | 'market_still_announced';
 
+export const MAX_MARKET_TITLE = 40;
+export const MAX_MARKET_NOTE = 500;
 export const MAX_MARKET_DAYS_AHEAD = 60;
 
 /** Orders that were paid and not refunded. */
@@ -33,8 +35,8 @@ export const marketActions = {
     rateLimit: { calls: 60, minutes: 60 },
     input: v.object({
       id: idField,
-      title: lineField({ max: 40 }),
-      note: v.nullish(paragraphsField({ min: 0, max: 500 }), ''),
+      title: lineField({ max: MAX_MARKET_TITLE }),
+      note: v.nullish(paragraphsField({ min: 0, max: MAX_MARKET_NOTE }), ''),
       coverKey: v.nullish(mediaKeyField, null),
       opensAt: timeField,
     }),

@@ -5,10 +5,9 @@ import type { Order } from '../orders';
 export interface ParcelToSend {
   /** Stays the same as its orders come and go. */
   id: string;
-  buyerId: string;
   address: PostalAddress;
   shipByAt: Date;
-  orders: Order[];
+  orders: [Order, ...Order[]];
 }
 
 /** Takes paid orders by deadline, and keeps that order. */
@@ -19,9 +18,9 @@ export function groupIntoParcels(orders: Order[]): ParcelToSend[] {
     if (!address || !shipByAt) continue;
     const { recipient, phone, postcode, line1, line2 } = address;
     const id = JSON.stringify([buyerId, recipient, phone, postcode, line1, line2]);
-    const parcel = parcels.get(id) ?? { id, buyerId, address, shipByAt, orders: [] };
-    parcel.orders.push(order);
-    parcels.set(id, parcel);
+    const parcel = parcels.get(id);
+    if (parcel) parcel.orders.push(order);
+    else parcels.set(id, { id, address, shipByAt, orders: [order] });
   }
   return [...parcels.values()];
 }

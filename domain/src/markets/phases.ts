@@ -1,3 +1,5 @@
+import { availability } from '../items/availability';
+import type { Item } from '../items/documents';
 import { after, DAY, MINUTE } from '../time';
 import type { Market } from './documents';
 
@@ -7,14 +9,21 @@ export const MARKET_REMINDER_LEAD = 10 * MINUTE;
 
 export type MarketPhase = 'draft' | 'called_off' | 'coming' | 'live' | 'past';
 
+export const marketEndOf = ({ opensAt }: Pick<Market, 'opensAt'>): Date =>
+  after(opensAt, MARKET_LENGTH);
+
 export function marketPhase(
   { state, opensAt }: Pick<Market, 'state' | 'opensAt'>,
   now: Date,
 ): MarketPhase {
   if (state !== 'announced') return state;
   if (now < opensAt) return 'coming';
-  return now < after(opensAt, MARKET_LENGTH) ? 'live' : 'past';
+  return now < marketEndOf({ opensAt }) ? 'live' : 'past';
 }
 
 export const hasMarketOpened = (market: Pick<Market, 'state' | 'opensAt'>, now: Date): boolean =>
   market.state === 'announced' && now >= market.opensAt;
+
+/** A piece's availability once its market no longer hides it. */
+export const outOfDraft = (piece: Item) =>
+  availability(piece, { hiddenFor: piece.hiddenFor.filter((why) => why !== 'market_draft') });

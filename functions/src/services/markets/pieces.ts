@@ -1,4 +1,4 @@
-import { availability, before, type Item, type Market } from '@danchu/domain';
+import { availability, before, outOfDraft, type Item, type Market } from '@danchu/domain';
 import type { Tx } from '../../core/transaction';
 
 type PieceChange = (piece: Item, place: number) => Partial<Item>;
@@ -19,6 +19,6 @@ export const withdrawn: PieceChange = (piece) =>
 export const revealedAt =
   (now: Date): PieceChange =>
   (piece, place) => ({
-    ...availability(piece, { hiddenFor: piece.hiddenFor.filter((why) => why !== 'market_draft') }),
+    ...outOfDraft(piece),
     listedAt: before(now, place),
   });

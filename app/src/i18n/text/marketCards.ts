@@ -1,0 +1,53 @@
+import { defineText } from '../catalogue';
+
+export const marketCardText = defineText({
+  ko: {
+    markets: '플리마켓',
+    marketsCaption: '인플루언서의 옷장이 열리는 시간',
+    more: '더 보기',
+    pieces: '상품 %{count}개',
+    opensIn: '오픈까지',
+    'phase.draft': '준비 중인 마켓',
+    'phase.called_off': '취소된 마켓',
+    'phase.coming': '오픈 예정',
+    'phase.live': '진행 중',
+    'phase.past': '지난 마켓',
+
+    justSold: '방금 판매됐어요',
+    backOnSale: '다시 구매할 수 있어요',
+    'missed.reserved': '다른 분이 한발 빨랐어요. 15분 안에 결제하지 않으면 다시 판매돼요.',
+    'missed.sold': '다른 분이 한발 먼저 결제를 마쳤어요.',
+    'missed.hidden': '지금은 판매하지 않는 상품이에요.',
+    'missed.active': '앞선 예약이 풀렸어요.',
+    watch: '다시 나오면 알림 받기',
+    watching: '예약이 풀리면 바로 알려 드릴게요.',
+    backToItem: '상품으로 돌아가기',
+    stillHere: '이 옷장에 아직 남은 상품',
+    wardrobe: '옷장 전체 보기',
+  },
+  en: {
+    markets: 'Flea markets',
+    marketsCaption: 'When influencers open their wardrobes',
+    more: 'Show more',
+    pieces: { one: '1 piece', other: '%{count} pieces' },
+    opensIn: 'Opens in',
+    'phase.draft': 'Draft market',
+    'phase.called_off': 'Called off',
+    'phase.coming': 'Coming up',
+    'phase.live': 'Live now',
+    'phase.past': 'Past market',
+
+    justSold: 'Just sold',
+    backOnSale: 'It’s back on sale',
+    'missed.reserved':
+      'Someone was a moment quicker. If they don’t pay within 15 minutes, it goes back on sale.',
+    'missed.sold': 'Someone was a moment quicker, and has paid for it.',
+    'missed.hidden': 'This piece is no longer for sale.',
+    'missed.active': 'The other buyer’s hold has lapsed.',
+    watch: 'Tell me if it comes back',
+    watching: 'We’ll tell you the moment the hold lapses.',
+    backToItem: 'Back to the piece',
+    stillHere: 'Still in this wardrobe',
+    wardrobe: 'See the whole wardrobe',
+  },
+});
