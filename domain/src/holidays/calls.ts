@@ -18,8 +18,13 @@ export type HolidayRefusal =
 export const MAX_HOLIDAY_NAME_LENGTH = 80;
 export const holidayNameField = lineField({ min: 0, max: MAX_HOLIDAY_NAME_LENGTH });
 
+export interface Holiday {
+  day: Day;
+  name: string;
+}
+
 export interface HolidayImport {
-  holidays: { day: Day; name: string; change: 'added' | 'renamed' | 'none' }[];
+  holidays: (Holiday & { change: 'added' | 'renamed' | 'none' })[];
   /** Titles, headers and notes: the lines that hold no date. */
   skippedLines: number[];
 }

@@ -12,7 +12,13 @@ export type PromotionRefusal =
   | 'promotion_not_running';
 
 const worthField = wonField({ min: 10, max: 50_000_000 });
-const useLimitField = v.nullish(countField({ max: 10_000_000 }), null);
+
+/** Null, for no limit, when left empty. */
+const limitField = v.pipe(
+  v.nullish(v.union([v.string(), v.number()]), ''),
+  v.transform((typed) => (String(typed).trim() === '' ? null : typed)),
+  v.nullable(countField({ max: 10_000_000 })),
+);
 
 const terms = {
   id: idField,
@@ -22,10 +28,26 @@ const terms = {
   endsAt: timeField,
   active: v.boolean(),
   bannerKey: v.nullish(mediaKeyField, null),
-  capPerOrder: v.nullish(worthField, DEFAULT_CAP_PER_ORDER),
-  maxUses: useLimitField,
-  maxUsesPerSeller: useLimitField,
+  maxUses: limitField,
+  maxUsesPerSeller: limitField,
 };
+
+const capField = v.nullish(worthField, DEFAULT_CAP_PER_ORDER);
+
+const percentTerms = v.object({
+  ...terms,
+  valueType: v.literal('percent'),
+  value: countField({ max: 100 }),
+  capPerOrder: capField,
+});
+
+const amountTerms = v.object({
+  ...terms,
+  valueType: v.literal('amount'),
+  value: worthField,
+  // An amount has no cap, so whatever is left in that hidden field cannot block the form.
+  capPerOrder: v.fallback(capField, DEFAULT_CAP_PER_ORDER),
+});
 
 export const promotionActions = {
   claimCoupon: action({
@@ -39,10 +61,7 @@ export const promotionAdminActions = {
   savePromotion: action({
     access: 'operator',
     input: v.pipe(
-      v.variant('valueType', [
-        v.object({ ...terms, valueType: v.literal('amount'), value: worthField }),
-        v.object({ ...terms, valueType: v.literal('percent'), value: countField({ max: 100 }) }),
-      ]),
+      v.variant('valueType', [amountTerms, percentTerms]),
       v.forward(
         v.check(({ startsAt, endsAt }) => startsAt < endsAt, problem('ends_before_start')),
         ['endsAt'],

@@ -1,0 +1,64 @@
+import type { Promotion } from '@danchu/domain';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colors, radius, space, useIsWide } from '../../theme';
+import { BrassButton } from '../Logo';
+import { Photo } from '../Photo';
+import { Text } from '../Text';
+import { useBenefitText } from './useBenefitText';
+
+export const BANNER_RATIO = 2;
+const WORDS_HEIGHT = 156;
+
+/** A banner's shape. It grows past its ratio where the words would not fit. */
+export function useBannerFrame() {
+  const minHeight = WORDS_HEIGHT * useWindowDimensions().fontScale;
+  return [styles.frame, { minHeight }];
+}
+
+/** Fills its frame. The gradient keeps the words legible on any picture. */
+export function Banner({ promotion }: { promotion: Promotion }) {
+  const { headline, until } = useBenefitText()(promotion);
+  const isWide = useIsWide();
+
+  return (
+    <Photo mediaKey={promotion.bannerKey} rounded={0} style={styles.picture}>
+      {!promotion.bannerKey && (
+        <View style={styles.emblem}>
+          <BrassButton size={88} />
+        </View>
+      )}
+      <LinearGradient
+        colors={[colors.veil, colors.veilClear]}
+        start={{ x: 0.2, y: 0 }}
+        end={{ x: 0.8, y: 0 }}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={[styles.words, isWide && styles.wideWords]}>
+        <Text variant="captionStrong" tone="soft" numberOfLines={2}>
+          {promotion.title}
+        </Text>
+        <Text variant={isWide ? 'title' : 'section'} numberOfLines={2}>
+          {headline}
+        </Text>
+        <Text variant="label" tone="soft" style={styles.until}>
+          {until}
+        </Text>
+      </View>
+    </Photo>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    width: '100%',
+    aspectRatio: BANNER_RATIO,
+    overflow: 'hidden',
+    borderRadius: radius.cover,
+  },
+  picture: { flex: 1, justifyContent: 'center', backgroundColor: colors.amberTint },
+  emblem: { position: 'absolute', right: '10%' },
+  words: { width: '54%', gap: space.xs, paddingLeft: space.gutter },
+  wideWords: { paddingLeft: space.xxl },
+  until: { marginTop: space.xs },
+});

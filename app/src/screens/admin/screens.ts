@@ -1,0 +1,13 @@
+export { AdminScreen } from './AdminScreen';
+export { DrawFormScreen } from './draws/DrawFormScreen';
+export { DrawsScreen } from './draws/DrawsScreen';
+export { PrizesScreen } from './draws/PrizesScreen';
+export { RunDrawScreen } from './draws/RunDrawScreen';
+export { HolidayImportScreen } from './holidays/HolidayImportScreen';
+export { HolidaysScreen } from './holidays/HolidaysScreen';
+export { DifferencesScreen } from './operations/DifferencesScreen';
+export { JobsScreen } from './operations/JobsScreen';
+export { LogScreen } from './operations/LogScreen';
+export { ReconciliationsScreen } from './operations/ReconciliationsScreen';
+export { PromotionFormScreen } from './promotions/PromotionFormScreen';
+export { PromotionsScreen } from './promotions/PromotionsScreen';

@@ -1,0 +1,17 @@
+import type { Routes } from '../../shell/route';
+
+export const eventsRoutes: Routes<{
+  Events: undefined;
+  Draw: { drawId: string };
+}> = {
+  Events: {
+    path: 'events',
+    access: 'anyone',
+    load: async () => (await import('./screens')).EventsScreen,
+  },
+  Draw: {
+    path: 'events/:drawId',
+    access: 'anyone',
+    load: async () => (await import('./screens')).DrawScreen,
+  },
+};

@@ -1,0 +1,2 @@
+export { DrawScreen } from './DrawScreen';
+export { EventsScreen } from './EventsScreen';
