@@ -1,0 +1,36 @@
+// This comes first: Google's libraries read the environment as they load.
+import './stayLocal';
+import { REGION } from '@danchu/domain';
+import { createBackend, type Backend } from '@danchu/functions/backend';
+import { createCloudFunctions } from '@danchu/functions/cloudFunctions';
+import { onRequest } from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
+import { finishDueWorkBesideTriggers } from '../dueWork';
+import { placeOfThisProcess } from '../place';
+import { devServices } from './services';
+
+const createServices = () => devServices(placeOfThisProcess(), logger);
+
+export const {
+  account,
+  items,
+  orders,
+  wardrobes,
+  events,
+  admin,
+  paymentWebhook,
+  startJob,
+  sweepEveryMinute,
+  sweepHourly,
+} = createCloudFunctions(createServices);
+
+let backend: Backend | undefined;
+
+/** The stand-in server calls this after it moves the clock. */
+export const finishDueWork = onRequest(
+  { region: REGION, timeoutSeconds: 540 },
+  async (_request, response) => {
+    await finishDueWorkBesideTriggers((backend ??= createBackend(createServices())));
+    response.end();
+  },
+);

@@ -1,0 +1,4 @@
+import { placeOfThisProcess } from '../place';
+import { pointAtEmulators } from '../runner/loopback';
+
+pointAtEmulators(placeOfThisProcess().ports);
