@@ -2,10 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, size, space } from '../theme';
+import { CountBadge } from './CountBadge';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface Props extends Pick<TouchableProps, 'aria-label' | 'disabled' | 'ref'> {
+interface Props extends Pick<TouchableProps, 'aria-label' | 'disabled'> {
   label: string;
   onPress: () => unknown;
   selected?: boolean;
@@ -13,6 +14,8 @@ interface Props extends Pick<TouchableProps, 'aria-label' | 'disabled' | 'ref'> 
   icon?: LucideIcon;
   /** A cross or a chevron after the label. */
   trailingIcon?: LucideIcon;
+  /** How many things wait behind it. */
+  count?: number;
 }
 
 /** A browser calls a button that is on "pressed"; a phone calls it "selected". */
@@ -25,6 +28,7 @@ export function Chip({
   role = 'button',
   icon: Icon,
   trailingIcon: TrailingIcon,
+  count = 0,
   ...rest
 }: Props) {
   const ink = selected ? colors.textInverse : colors.text;
@@ -42,6 +46,7 @@ export function Chip({
         >
           {label}
         </Text>
+        <CountBadge count={count} />
         {TrailingIcon && <TrailingIcon size={14} color={ink} />}
       </View>
     </Touchable>

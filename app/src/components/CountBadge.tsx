@@ -4,13 +4,16 @@ import { Text } from './Text';
 
 const LARGEST = 99;
 
+export const badgeFigure = (count: number): string =>
+  count > LARGEST ? `${LARGEST}+` : String(count);
+
 /** How many things wait. It draws nothing for none. */
 export function CountBadge({ count, style }: { count: number; style?: StyleProp<ViewStyle> }) {
   if (count <= 0) return null;
   return (
     <View style={[styles.badge, style]}>
       <Text variant="label" tone="inverse" maxFontSizeMultiplier={1.3}>
-        {count > LARGEST ? `${LARGEST}+` : count}
+        {badgeFigure(count)}
       </Text>
     </View>
   );

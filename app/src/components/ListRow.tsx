@@ -1,5 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, size, space } from '../theme';
@@ -18,6 +20,8 @@ interface Props {
   /** A control of its own, beside what `onPress` covers. It takes the chevron's place. */
   trailing?: ReactNode;
   danger?: boolean;
+  /** For a row that unfolds what is under it. */
+  expanded?: boolean;
   onPress?: () => unknown;
 }
 
@@ -30,8 +34,11 @@ export function ListRow({
   count = 0,
   trailing,
   danger,
+  expanded,
   onPress,
 }: Props) {
+  const FoldChevron = expanded ? ChevronUp : ChevronDown;
+  const Chevron = expanded === undefined ? ChevronRight : FoldChevron;
   const content = (
     <>
       {Icon ? (
@@ -53,13 +60,13 @@ export function ListRow({
         </Text>
       ) : null}
       <CountBadge count={count} />
-      {onPress && !trailing && <ChevronRight size={18} color={colors.strongLine} />}
+      {onPress && !trailing && <Chevron size={18} color={colors.strongLine} />}
     </>
   );
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={styles.main}>
+        <Touchable aria-expanded={expanded} onPress={() => onPress()} style={styles.main}>
           {content}
         </Touchable>
       ) : (

@@ -5,7 +5,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface Props<Value extends string> {
-  tabs: readonly { value: Value; label: string; count?: number }[];
+  tabs: readonly { value: Value; label: string; count?: number | string }[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -33,7 +33,7 @@ export function SegmentedTabs<Value extends string>({ tabs, value, onChange }: P
             </Text>
             {tab.count !== undefined && (
               <Text variant="captionStrong" tone={selected ? 'amber' : 'muted'}>
-                {format.count(tab.count)}
+                {typeof tab.count === 'number' ? format.count(tab.count) : tab.count}
               </Text>
             )}
           </Touchable>

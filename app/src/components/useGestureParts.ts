@@ -7,6 +7,8 @@ import { showError } from './toast';
 
 const gestures = lateModule(() => import('./gestures'));
 
+export const loadGestures = gestures.load;
+
 /** The overlays that need Reanimated and gestures, once one is open and their code has arrived. */
 export function useGestureParts(open: boolean, onClose: () => void) {
   const parts = gestures.useModule();
@@ -19,7 +21,7 @@ export function useGestureParts(open: boolean, onClose: () => void) {
   useEffect(() => {
     if (!open) return;
     Keyboard.dismiss();
-    gestures.load().catch((cause) => giveUp(cause));
+    loadGestures().catch((cause) => giveUp(cause));
   }, [open]);
 
   return open && isFocused ? parts : undefined;

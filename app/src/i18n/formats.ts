@@ -2,6 +2,7 @@ import {
   DAY,
   formatWon,
   HOUR,
+  MAX_QUERY_LIMIT,
   MINUTE,
   SECOND,
   SEOUL,
@@ -58,6 +59,9 @@ function formatsIn(locale: Locale) {
       if (count < SHORTEN_FROM || !unit) return grouped(count);
       return grouped(Math.floor((count * 10) / unit[0]) / 10) + unit[1];
     },
+    /** For a count that stopped at the query's limit: `200+`. */
+    cappedCount: (count: number): string =>
+      count < MAX_QUERY_LIMIT ? String(count) : `${MAX_QUERY_LIMIT}+`,
 
     /** `2026년 5월 22일`, `May 22, 2026`. */
     date,

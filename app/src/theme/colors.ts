@@ -29,6 +29,7 @@ export const colors = {
   scrimClear: 'rgba(23, 20, 15, 0)',
   /** Under a dark icon on a photo. */
   veil: 'rgba(255, 255, 255, 0.92)',
+  veilClear: 'rgba(255, 255, 255, 0)',
   shadow: 'rgba(23, 20, 15, 0.16)',
 } as const;
 

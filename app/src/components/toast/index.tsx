@@ -13,12 +13,14 @@ export interface ToastContent {
 const toaster = lateModule(() => import('./Toaster'));
 const useLatest = create<{ toast?: ToastContent }>(() => ({}));
 
+export const loadToaster = toaster.load;
+
 export function showToast(toast: string | ToastContent): void {
   useLatest.setState({
     toast: typeof toast === 'string' ? { message: toast, tone: 'success' } : toast,
   });
   // Its code fails to arrive only with no connection, which the Offline banner already says.
-  toaster.load().catch(() => useLatest.setState({ toast: undefined }));
+  loadToaster().catch(() => useLatest.setState({ toast: undefined }));
 }
 
 export const showError = (error: unknown): void =>

@@ -1,0 +1,47 @@
+import { Refusal } from '@danchu/domain';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { renderScreen } from '../../test-support/renderScreen';
+import { ConfirmSheet } from './ConfirmSheet';
+
+async function ask(onConfirm: () => unknown) {
+  const onClose = jest.fn();
+  renderScreen(
+    <ConfirmSheet
+      open
+      title="Refund?"
+      confirmLabel="Refund buyer"
+      onConfirm={onConfirm}
+      onClose={onClose}
+    />,
+  );
+  return { onClose, confirm: await screen.findByRole('button', { name: 'Refund buyer' }) };
+}
+
+const pressAndroidBack = () => fireEvent(screen.getByLabelText('Refund?'), 'requestClose');
+
+test('Android’s Back closes it without confirming', async () => {
+  const onConfirm = jest.fn();
+  const { onClose } = await ask(onConfirm);
+  pressAndroidBack();
+  expect(onClose).toHaveBeenCalledTimes(1);
+  expect(onConfirm).not.toHaveBeenCalled();
+});
+
+test('it stays while the action runs, and closes when that ends', async () => {
+  let finish!: (result?: unknown) => void;
+  const { onClose, confirm } = await ask(() => new Promise((resolve) => (finish = resolve)));
+  await userEvent.press(confirm);
+  pressAndroidBack();
+  expect(confirm).toBeDisabled();
+  expect(onClose).not.toHaveBeenCalled();
+
+  await act(async () => finish());
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a refusal is worded in the sheet, which stays open', async () => {
+  const { onClose, confirm } = await ask(() => Promise.reject(new Refusal('not_allowed')));
+  await userEvent.press(confirm);
+  expect(screen.getByText('This account doesn’t have permission for that.')).toBeOnTheScreen();
+  expect(onClose).not.toHaveBeenCalled();
+});
