@@ -5,6 +5,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { createBackend, type Backend } from './backend';
 import type { Services } from './core/context';
 import { describeError } from './core/errors';
+import { signInReturnLink } from './services/accounts/providerReturn';
 import { LEASE } from './workers/runJob';
 
 const STATUS: Partial<Record<RefusalCode, FunctionsErrorCode>> = {
@@ -53,6 +54,12 @@ export function createCloudFunctions(createServices: () => Services) {
     paymentWebhook: onRequest(inSeoul, async ({ headers, rawBody }, response) => {
       const isGenuine = await backend().receiveWebhook({ headers, body: String(rawBody) });
       response.sendStatus(isGenuine ? 200 : 400);
+    }),
+
+    signInReturn: onRequest(inSeoul, ({ body }, response) => {
+      const link = signInReturnLink(backend().ctx, body);
+      if (link) response.redirect(303, link);
+      else response.sendStatus(400);
     }),
 
     startJob: onDocumentWritten({ ...worker, document: 'jobs/{id}' }, async ({ data }) => {

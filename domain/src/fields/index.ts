@@ -1,4 +1,5 @@
 export * from './contact';
+export * from './count';
 export * from './references';
 export * from './text';
 export * from './won';

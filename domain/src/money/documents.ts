@@ -87,6 +87,8 @@ export interface MoneyCollections {
   payouts: Payout;
   bankAccounts: BankAccount;
   bankTokens: BankToken;
+  /** Under an account's fingerprint: the one member whom it belongs to. */
+  bankClaims: { userId: string };
   ledger: LedgerEntry;
   reconciliations: Reconciliation;
 }

@@ -13,7 +13,9 @@ export const REMINDER_LEAD = 24 * HOUR;
 function whoseMove(order: Order): string | null {
   const { state, buyerId, sellerId } = order;
   if (state === 'pending_payment' || state === 'delivered') return buyerId;
-  if (state === 'paid') return order.addressSnapshot ? sellerId : buyerId;
+  // A prize to ship waits in the operators' queue, not on any one of them.
+  if (state === 'paid' && order.kind === 'prize') return order.addressSnapshot ? null : buyerId;
+  if (state === 'paid') return sellerId;
   if (state === 'disputed' && returnStep(order) === 'address') return sellerId;
   if (state === 'disputed' && returnStep(order) === 'parcel') return buyerId;
   return null;

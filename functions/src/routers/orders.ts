@@ -1,7 +1,12 @@
 import type { disputeAdminActions, orderActions } from '@danchu/domain';
 import type { Routes } from '../core/dispatch';
 import { askToCancel, cancel } from '../services/orders/cancel';
-import { addStatement, dispute, resolveDispute } from '../services/orders/disputes';
+import {
+  addStatement,
+  dispute,
+  resolveDispute,
+  withdrawDispute,
+} from '../services/orders/disputes';
 import { reserve } from '../services/orders/reserve';
 import { acceptRefund, giveReturnAddress, shipReturn } from '../services/orders/returns';
 import { givePrizeAddress, ship } from '../services/orders/shipping';
@@ -20,7 +25,7 @@ export const orderRoutes: Routes<'orders', keyof typeof orderActions> = {
   confirm: stepHandler('confirm', 'auto_confirm'),
   dispute,
   addStatement,
-  withdrawDispute: stepHandler('release', 'resume'),
+  withdrawDispute,
   acceptRefund,
   giveReturnAddress,
   shipReturn,

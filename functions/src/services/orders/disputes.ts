@@ -1,19 +1,22 @@
 import {
   MAX_STATEMENTS_PER_SIDE,
   Refusal,
+  type Actor,
   type Dispute,
+  type Order,
   type Ruling,
   type Statement,
 } from '@danchu/domain';
 import { requireOwnPhotos } from '../../core/caller';
 import type { Handler } from '../../core/dispatch';
-import { transact } from '../../core/transaction';
+import { transact, type Tx } from '../../core/transaction';
+import { alignWithStanding } from '../trust/standingJobs';
 import { suspendSeller } from '../trust/suspension';
 import { catchUp } from './deadlines';
 import { tellAbout } from './news';
 import { startReturn } from './returns';
 import { asParty, takeStep } from './steps';
-import { applyEvent } from './transition';
+import { applyEvent, type EventDetails } from './transition';
 
 function checkRoomForStatement({ statements }: Dispute, by: Statement['by']) {
   if (statements.filter((statement) => statement.by === by).length >= MAX_STATEMENTS_PER_SIDE) {
@@ -75,6 +78,17 @@ export const addStatement: Handler<'orders', 'addStatement'> = (ctx, user, { ord
     tellAbout(tx, order, reader, 'dispute_statement', current.statements.length);
   });
 
+/** Ends a dispute with no refund. An order that was never shipped goes back to its seller, unless they are banned. */
+async function release(tx: Tx, order: Order, by: Actor, details?: EventDetails) {
+  await takeStep(tx, order, by, ['release', 'resume'], details);
+  const resumes = order.state === 'disputed' && !order.shippedAt;
+  if (resumes && (await tx.find('suspensions', order.sellerId)))
+    alignWithStanding(tx, order.sellerId);
+}
+
+export const withdrawDispute: Handler<'orders', 'withdrawDispute'> = (ctx, user, { orderId }) =>
+  asParty(ctx, user, orderId, release);
+
 export const resolveDispute: Handler<'admin', 'resolveDispute'> = async (
   ctx,
   operator,
@@ -93,8 +107,7 @@ export const resolveDispute: Handler<'admin', 'resolveDispute'> = async (
     const ruling: Ruling = { by: 'operator', reason, upheld };
     const details = { note: reason, ruling };
 
-    if (outcome === 'release')
-      return takeStep(tx, order, 'operator', ['release', 'resume'], details);
+    if (outcome === 'release') return release(tx, order, 'operator', details);
 
     const isRepeat = order.state !== 'disputed' || (returnFirst && order.itemReturn !== null);
     const wasSuspendedAtReturn = order.itemReturn?.ruling.upheld === 'counterfeit';

@@ -35,11 +35,12 @@ async function placeHold(
   lastUpdateTime: Timestamp | undefined,
 ) {
   const { orderId, lapsed } = await transact(ctx, async (tx) => {
-    const [holds, suspension] = await Promise.all([
+    const [holds, suspension, departure] = await Promise.all([
       readHolds(tx, buyer.id),
       tx.find('suspensions', item.sellerId),
+      tx.find('departures', item.sellerId),
     ]);
-    if (suspension) throw new Refusal('item_unavailable');
+    if (suspension || departure) throw new Refusal('item_unavailable');
     const lapsed = holds.open.filter((hold) => hold.endsAt <= tx.now);
     if (lapsed.length > 0) return { lapsed };
     checkRoomForHold(holds, item.id, tx.now);

@@ -17,6 +17,7 @@ import { settlePayment } from './settle';
 
 /** Keeps the report inside one document. `differenceCount` is always whole. */
 const MAX_LISTED = 2_000;
+const MAX_MISSED_DAYS = 14;
 
 type CashEntry = LedgerEntry & { kind: MovementKind };
 
@@ -106,7 +107,16 @@ export const reconcileJob: JobKind<{ day: Day }> = {
   run: async (ctx, { day }) => void (await reconcileDay(ctx, day)),
 };
 
-export async function reconcileYesterday(ctx: Context) {
-  const day = dayAfter(dayOf(ctx.clock.now()), -1);
-  if (ctx.gateway) await enqueueOnce(ctx, reconcileJob, day, { day });
+/** Queues yesterday, and any days missed since the last one that was reconciled. */
+export async function reconcileEndedDays(ctx: Context) {
+  if (!ctx.gateway) return;
+  const today = dayOf(ctx.clock.now());
+  const ended = ctx.db.collection('reconciliations').where('id', '<', dayAfter(today, -1));
+  const [last] = await ctx.db.list(ended.orderBy('id', 'desc').limit(1));
+
+  for (let daysAgo = 1; daysAgo <= MAX_MISSED_DAYS; daysAgo += 1) {
+    const day = dayAfter(today, -daysAgo);
+    await enqueueOnce(ctx, reconcileJob, day, { day });
+    if (!last || day <= last.id) return;
+  }
 }

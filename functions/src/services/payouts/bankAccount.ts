@@ -29,12 +29,11 @@ export const saveBankAccount: Handler<'account', 'saveBankAccount'> = async (
   const { bankCode, accountNumber, holderName } = claim;
 
   await transact(ctx, async (tx) => {
-    const holders = await tx.list(
-      tx.db.collection('bankTokens').where('fingerprint', '==', fingerprint),
-    );
-    if (holders.some((holder) => holder.userId !== userId)) throw new Refusal('bank_account_taken');
+    const claimant = await tx.find('bankClaims', fingerprint);
+    if (claimant && claimant.userId !== userId) throw new Refusal('bank_account_taken');
     const earlier = await tx.find('bankTokens', userId);
 
+    tx.set('bankClaims', fingerprint, { userId });
     tx.set('bankTokens', userId, { userId, token, fingerprint });
     tx.set('bankAccounts', userId, {
       id: userId,
@@ -48,6 +47,7 @@ export const saveBankAccount: Handler<'account', 'saveBankAccount'> = async (
     enqueue(tx, resumePayoutsJob, userId, { sellerId: userId });
 
     if (earlier && earlier.fingerprint !== fingerprint) {
+      tx.delete('bankClaims', earlier.fingerprint);
       const payload = { bankCode, lastDigits: accountNumber.slice(-4) };
       notify(tx, userId, { type: 'bank_account_changed', payload }, tx.db.newId());
     }

@@ -1,0 +1,101 @@
+import { MAX_QUERY_LIMIT, NOTICE_TOPICS } from '@danchu/domain';
+import {
+  collection,
+  doc,
+  getDoc,
+  getDocs,
+  limit,
+  query,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
+import { beforeAll, expect, test } from 'vitest';
+import { ADDRESS } from '../support/samples';
+import { EVERYONE, fourClients } from './clients';
+
+const { store, whoCan } = fourClients();
+const address = { ...ADDRESS, id: 'a1', userId: 'owner', isDefault: true };
+
+beforeAll(async () => {
+  await store('accounts/owner', { locale: 'ko', silencedTopics: [] });
+  await store('addresses/a1', address);
+  await store('notifications/n1', { userId: 'owner', read: false });
+  await store('items/i1', { sellerId: 'owner', listed: true, price: 50_000, state: 'sold' });
+  await store('orders/o1', { buyerId: 'owner', state: 'pending_payment' });
+  await store('payouts/o1', { sellerId: 'owner', state: 'held' });
+  await store('reviews/o1', { buyerId: 'owner', sellerId: 'stranger', listed: true });
+  await store('influencerApplications/owner_1', { userId: 'owner', state: 'pending' });
+});
+
+test.each([
+  ['users/owner', { bio: '90년대 데님을 모아요.' }],
+  ['users/owner', { avatarKey: 'owner/photo.jpg' }],
+  ['accounts/owner', { locale: 'en', silencedTopics: [...NOTICE_TOPICS] }],
+  ['addresses/a1', { line2: '', isDefault: false }],
+  ['notifications/n1', { read: true }],
+])('only the owner of %s can write %j', async (path, fields) => {
+  expect(await whoCan((db) => updateDoc(doc(db, path), fields))).toEqual(['owner']);
+});
+
+test.each([
+  ['users/owner', { role: 'admin' }],
+  ['users/owner', { role: 'influencer' }],
+  ['users/owner', { nickname: '단추' }],
+  ['users/owner', { followerCount: 10_000 }],
+  ['users/owner', { verified: { platform: 'instagram', handle: 'famous' } }],
+  ['users/owner', { 'record.completedSales': 100 }],
+  ['users/owner', { 'record.payoutAccountVerified': true }],
+  ['users/owner', { 'record.suspended': false }],
+  ['users/owner', { bio: 7 }],
+  ['users/owner', { avatarKey: 'stranger/photo.jpg' }],
+  ['users/owner', { avatarKey: 'https://example.com/a.jpg' }],
+  ['accounts/owner', { email: 'other@example.com' }],
+  ['accounts/owner', { followedIds: ['stranger'] }],
+  ['accounts/owner', { locale: 'fr' }],
+  ['accounts/owner', { silencedTopics: ['everything'] }],
+  ['addresses/a1', { userId: 'stranger' }],
+  ['addresses/a1', { phone: '=1+1' }],
+  ['addresses/a1', { recipient: '' }],
+  ['notifications/n1', { read: 'yes' }],
+  ['items/i1', { price: 1_000 }],
+  ['items/i1', { likeCount: 999 }],
+  ['items/i1', { state: 'active' }],
+  ['items/i1', { pledgedAt: null, 'evidence.boughtFrom': 'Paris' }],
+  ['orders/o1', { state: 'paid' }],
+  ['payouts/o1', { state: 'scheduled' }],
+  ['reviews/o1', { rating: 5 }],
+  ['influencerApplications/owner_1', { state: 'approved' }],
+])('no client can give %s %j', async (path, fields) => {
+  expect(await whoCan((db) => updateDoc(doc(db, path), fields))).toEqual([]);
+});
+
+test('text past its limit is refused', async () => {
+  const long = 'a'.repeat(2_000);
+  expect(await whoCan((db) => updateDoc(doc(db, 'users/owner'), { bio: long }))).toEqual([]);
+  expect(await whoCan((db) => updateDoc(doc(db, 'addresses/a1'), { line1: long }))).toEqual([]);
+});
+
+test('a member adds an address only for themselves', async () => {
+  expect(await whoCan((db) => setDoc(doc(db, 'addresses/a2'), { ...address, id: 'a2' }))).toEqual([
+    'owner',
+  ]);
+});
+
+test('a member lists only the orders that wait on them', async () => {
+  expect(
+    await whoCan((db) => getDocs(query(collection(db, 'orders'), where('waitsOn', '==', 'owner')))),
+  ).toEqual(['owner', 'operator']);
+});
+
+test('the catalogue is public in pages only', async () => {
+  const page = (size) => (db) =>
+    getDocs(query(collection(db, 'items'), where('listed', '==', true), limit(size)));
+  expect(await whoCan(page(MAX_QUERY_LIMIT))).toEqual(EVERYONE);
+  expect(await whoCan(page(MAX_QUERY_LIMIT + 1))).toEqual(['operator']);
+});
+
+test('an operator who loses the role loses access at once', async () => {
+  await store('users/operator', { role: 'member' });
+  expect(await whoCan((db) => getDoc(doc(db, 'orders/o1')))).toEqual(['owner']);
+});
