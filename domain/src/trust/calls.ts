@@ -48,6 +48,7 @@ const applicationSchema = v.pipe(
     socialHandle: lineField({ max: 500 }),
     followerClaim: v.pipe(
       v.union([v.string(), v.number()], problem('required')),
+      v.check((typed) => String(typed).trim() !== '', problem('required')),
       v.transform(parseFollowers),
       v.number(problem('invalid_follower_count')),
       v.maxValue(MAX_FOLLOWER_CLAIM, problem('invalid_follower_count')),

@@ -26,6 +26,8 @@ export interface SellerRecord {
   payoutAccountVerified: boolean;
   /** Lets screens drop the seller's items before the job has hidden each one. */
   suspended: boolean;
+  /** When the badge or a suspension last came or went. Open apps watch for it. */
+  standingChangedAt?: Date;
 }
 
 export const EMPTY_RECORD: SellerRecord = {

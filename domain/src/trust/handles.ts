@@ -41,11 +41,22 @@ export function profileUrl({ platform, handle }: SocialProfile): string {
   return `https://${hosts[0]}/${prefix}${encodeURIComponent(handle)}`;
 }
 
+export const claimedProfile = (claim: {
+  platform: PlatformId;
+  socialHandle: string;
+}): SocialProfile => ({
+  platform: claim.platform,
+  handle: claim.socialHandle,
+});
+
+export const bareHandle = (typed: string): string =>
+  typed.normalize('NFKC').trim().toLowerCase().replace(/^@ ?/, '');
+
 const LINK = /^(?:https?:\/\/)?(?:www\.|m\.|mobile\.)?([^/\s]+)\/([^/?#\s]*)\S*$/;
 
 function decoded(step: string): string {
   try {
-    return decodeURIComponent(step).normalize('NFKC').toLowerCase();
+    return decodeURIComponent(step);
   } catch {
     return step;
   }
@@ -58,16 +69,15 @@ function readLink(link: string): SocialProfile | RefusalCode {
 
   const { prefix, handle: form, reserved } = PLATFORMS[platform];
   const step = decoded(firstStep);
-  const handle = step.replace(/^@/, '');
+  const handle = bareHandle(step);
   const isProfile = step.startsWith(prefix) && form.test(handle) && !reserved?.includes(handle);
   return isProfile ? { platform, handle } : 'not_a_profile_link';
 }
 
 /** Reads `name`, `@name` or a pasted profile link, which names its own platform. */
 export function readProfile(typed: string, platform: PlatformId): SocialProfile | RefusalCode {
-  const text = typed.normalize('NFKC').trim().toLowerCase();
-  if (text.includes('/')) return readLink(text);
-  const handle = text.replace(/^@ ?/, '');
+  const handle = bareHandle(typed);
+  if (handle.includes('/')) return readLink(handle);
   return PLATFORMS[platform].handle.test(handle) ? { platform, handle } : 'invalid_handle';
 }
 

@@ -16,17 +16,15 @@ export const TRUSTED_RULE = {
   minDaysSelling: 30,
 } as const;
 
-export type TrustedCondition = 'smooth' | 'daysSelling' | 'late' | 'refunded' | 'payoutAccount';
-
-export interface TrustedProgress {
-  condition: TrustedCondition;
+export interface ConditionProgress {
+  condition: 'smooth' | 'daysSelling' | 'late' | 'refunded' | 'payoutAccount';
   value: number;
   target: number;
   met: boolean;
 }
 
 /** Where a seller stands on each condition. */
-export function trustedProgress(record: SellerRecord, now: Date): TrustedProgress[] {
+export function trustedProgress(record: SellerRecord, now: Date): ConditionProgress[] {
   const { smooth, late, refunded } = record.recentBuyers;
   const daysSelling = Math.floor((now.getTime() - (record.firstSaleAt ?? now).getTime()) / DAY);
   const atLeast = (value: number, target: number) => ({ value, target, met: value >= target });

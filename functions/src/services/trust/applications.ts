@@ -36,7 +36,11 @@ async function requireEligible(tx: Tx, applicant: User, claim: Claim) {
 /** The badge lives on the profile alone, so this one write shows or removes it everywhere. */
 function setBadge(tx: Tx, user: User, verified: VerifiedHandle | null) {
   const earned = verified ? 'influencer' : 'member';
-  tx.update('users', user.id, { verified, role: user.role === 'admin' ? 'admin' : earned });
+  tx.update('users', user.id, {
+    verified,
+    role: user.role === 'admin' ? 'admin' : earned,
+    'record.standingChangedAt': tx.now,
+  });
   listInDirectory(tx, { ...user, verified });
   realignMarkets(tx, user.id);
 }

@@ -13,7 +13,10 @@ function announceStanding(
   type: 'seller_suspended' | 'seller_reinstated' | 'seller_banned',
   reason: string,
 ) {
-  tx.update('users', sellerId, { 'record.suspended': type !== 'seller_reinstated' });
+  tx.update('users', sellerId, {
+    'record.suspended': type !== 'seller_reinstated',
+    'record.standingChangedAt': tx.now,
+  });
   notify(tx, sellerId, { type, payload: { reason } }, idOf(tx.now.getTime()));
   alignWithStanding(tx, sellerId);
 }

@@ -1,0 +1,76 @@
+import type { User } from '@danchu/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFormat, useText } from '../../i18n';
+import { sellerText } from '../../i18n/text/sellers';
+import { useGo } from '../../shell/go';
+import { radius, space } from '../../theme';
+import { Avatar } from '../Avatar';
+import { Card } from '../Card';
+import { Divider } from '../Divider';
+import { ErrorMessage } from '../ErrorMessage';
+import { Skeleton } from '../Skeleton';
+import { StatusMessage } from '../StatusMessage';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { RecordSummary } from './RecordSummary';
+import { SellerName } from './SellerName';
+import { useSellerRead } from './useSeller';
+
+interface Props {
+  sellerId: string;
+  /** Beside the name, such as the follow button. */
+  action?: ReactNode;
+  /** False where the screen already names the seller. */
+  named?: boolean;
+}
+
+function Identity({ seller, action }: { seller: User; action: ReactNode }) {
+  const t = useText(sellerText);
+  const format = useFormat();
+  const go = useGo();
+  const { id, verified, createdAt } = seller;
+  return (
+    <View style={styles.identity}>
+      <Touchable
+        role="link"
+        onPress={() => go.to('Wardrobe', { userId: id })}
+        style={styles.person}
+      >
+        <Avatar user={seller} />
+        <View style={styles.words}>
+          <SellerName sellerId={id} />
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {verified ? `@${verified.handle}` : t('joined', { month: format.month(createdAt) })}
+          </Text>
+        </View>
+      </Touchable>
+      {action}
+    </View>
+  );
+}
+
+/** Who is selling, and what the record says of them. */
+export function SellerCard({ sellerId, action, named = true }: Props) {
+  const t = useText(sellerText);
+  const read = useSellerRead(sellerId);
+  if (read.status === 'loading') return <Skeleton style={styles.skeleton} />;
+  if (read.status === 'failed') return <ErrorMessage error={read.error} onRetry={read.retry} />;
+  const seller = read.data;
+  if (!seller) return <StatusMessage title={t('left')} message={t('leftBody')} />;
+
+  return (
+    <Card role="group" aria-label={t('about')}>
+      {named && <Identity seller={seller} action={action} />}
+      {named && <Divider />}
+      <RecordSummary seller={seller} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { height: 147, borderRadius: radius.card },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  person: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+});

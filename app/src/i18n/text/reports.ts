@@ -1,0 +1,98 @@
+import type { ReportReason } from '@danchu/domain';
+import { defineText } from '../catalogue';
+
+export const reportReasonText = defineText<ReportReason>({
+  ko: {
+    counterfeit: '가품 의심',
+    misleading: '사실과 다른 내용',
+    stolen_photos: '사진 도용',
+    off_platform: '외부 결제 유도',
+    impersonation: '사칭',
+    abusive: '욕설·비방',
+    personal_details: '개인정보 노출',
+    other: '기타',
+  },
+  en: {
+    counterfeit: 'Counterfeit',
+    misleading: 'False or misleading',
+    stolen_photos: 'Stolen photos',
+    off_platform: 'Asks to pay outside Danchu',
+    impersonation: 'Poses as someone else',
+    abusive: 'Abusive',
+    personal_details: 'Shows personal details',
+    other: 'Something else',
+  },
+});
+
+export const reportText = defineText({
+  ko: {
+    menu: '신고 또는 차단',
+    'report.item': '상품 신고',
+    'report.review': '후기 신고',
+    'report.seller': '판매자 신고',
+    reason: '어떤 문제인가요?',
+    note: '자세한 내용',
+    confidential: '운영자만 읽어요. 누가 신고했는지는 상대에게 알리지 않아요.',
+    send: '신고 보내기',
+    sent: '신고를 접수했어요',
+    block: '판매자 차단',
+    blockTitle: '이 판매자를 차단할까요?',
+    blockBody:
+      '이 판매자의 상품이 더는 보이지 않고 팔로우도 해제돼요. 진행 중인 주문은 그대로이고, 상대에게는 알리지 않아요.',
+    blocked: '판매자를 차단했어요',
+    unblock: '차단 해제',
+    unblocked: '차단을 해제했어요',
+    blockedList: '차단한 판매자',
+    noneBlocked: '차단한 판매자가 없어요',
+    noneBlockedBody: '상품이나 옷장 화면의 ⋯ 메뉴에서 판매자를 차단할 수 있어요.',
+    fake: '가품 신고',
+    fakeUntil: '%{date}까지 신고할 수 있어요',
+    noRefund: '환불은 약속드릴 수 없어요',
+    noRefundBody:
+      '구매가 확정되어 결제 보호는 끝났어요. 보내 주신 내용을 운영자가 검토하고, 가품으로 보이면 판매를 정지해요.',
+    fakeNote: '가품이라고 생각한 이유',
+    fakeNotePlaceholder: '정품과 다른 점이나 감정 결과를 적어 주세요.',
+    fakePhotos: '사진',
+    fakePhotosHint: '라벨, 시리얼, 박음질, 감정서가 도움이 돼요. 운영자만 봐요.',
+    fakeSent: '가품 신고를 접수했어요',
+    fakeSentBody: '%{date}에 운영자에게 전달됐어요.',
+    fakeClosed: '이 주문은 가품 신고를 할 수 없어요',
+    fakeClosedBody:
+      '구매자가 구매 확정 후 %{days}일 동안 할 수 있어요. 확정 전이라면 주문에서 문제를 신고해 주세요.',
+  },
+  en: {
+    menu: 'Report or block',
+    'report.item': 'Report listing',
+    'report.review': 'Report review',
+    'report.seller': 'Report seller',
+    reason: 'What is wrong?',
+    note: 'Details',
+    confidential: 'Only Danchu reads this. We never say who sent a report.',
+    send: 'Send report',
+    sent: 'Report sent. Thank you.',
+    block: 'Block seller',
+    blockTitle: 'Block this seller?',
+    blockBody:
+      'You will no longer see their items or follow them. Open orders carry on, and they are not told.',
+    blocked: 'Seller blocked',
+    unblock: 'Unblock',
+    unblocked: 'Seller unblocked',
+    blockedList: 'Blocked sellers',
+    noneBlocked: 'No one is blocked',
+    noneBlockedBody: 'You can block a seller from the ⋯ menu on their item or wardrobe.',
+    fake: 'Report a fake',
+    fakeUntil: 'Possible until %{date}',
+    noRefund: 'We can’t promise a refund',
+    noRefundBody:
+      'Payment protection ended when the purchase was confirmed. We will review what you send, and suspend the seller if the piece looks fake.',
+    fakeNote: 'Why you think it is fake',
+    fakeNotePlaceholder: 'What differs from the real thing, or what an appraiser said.',
+    fakePhotos: 'Photos',
+    fakePhotosHint: 'Labels, serials, stitching and appraisals help. Only Danchu sees them.',
+    fakeSent: 'You reported this as fake',
+    fakeSentBody: 'We received your report on %{date}.',
+    fakeClosed: 'This order can’t be reported here',
+    fakeClosedBody:
+      'A buyer can report a fake for %{days} days after confirming. Before that, use Report problem on the order.',
+  },
+});

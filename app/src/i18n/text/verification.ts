@@ -1,0 +1,58 @@
+import { defineText } from '../catalogue';
+
+export const verificationText = defineText({
+  ko: {
+    title: '인플루언서 인증',
+    pitch: '내 이름 옆에 단추를 달아 보세요',
+    pitchBody: '소셜 계정의 주인임을 확인하면 배지가 붙고, 팔로워를 모아 플리마켓을 열 수 있어요.',
+    platform: '플랫폼',
+    handle: '아이디 또는 프로필 링크',
+    followers: '팔로워 수',
+    followersHint: '12,000이나 1.2만처럼 대략 적어도 돼요.',
+    next: '신청하면 프로필 소개글에 넣을 인증 코드를 드려요.',
+    apply: '인증 신청',
+    change: '신청 내용 바꾸기',
+    pending: '심사 중',
+    pendingTitle: '소개글에 이 코드를 넣어 주세요',
+    pendingBody:
+      '운영자가 프로필에서 코드를 확인해요. 결과를 알려드릴 때까지 프로필을 공개로 두고 코드를 지우지 마세요.',
+    code: '인증 코드',
+    copy: '코드 복사',
+    copied: '코드를 복사했어요',
+    appliedOn: '신청일',
+    approvedTitle: '인증된 인플루언서예요',
+    approvedBody: '모든 상품과 옷장에 배지가 보여요. 소개글의 인증 코드는 이제 지워도 돼요.',
+    toWardrobe: '내 옷장 꾸미기',
+    toStudio: '스튜디오 열기',
+    rejected: '지난 신청이 반려됐어요. 다시 신청할 수 있어요.',
+    revoked: '인증이 해제됐어요. 다시 신청할 수 있어요.',
+  },
+  en: {
+    title: 'Influencer verification',
+    pitch: 'Wear the button beside your name',
+    pitchBody:
+      'Show that a social profile is yours to get the badge, gather followers and run flea markets.',
+    platform: 'Platform',
+    handle: 'Handle or profile link',
+    followers: 'Followers',
+    followersHint: 'A rough figure is fine, such as 12,000 or 12K.',
+    next: 'Next, you get a code to put in that profile’s bio.',
+    apply: 'Apply',
+    change: 'Change my application',
+    pending: 'In review',
+    pendingTitle: 'Put this code in your bio',
+    pendingBody:
+      'We will look for it on your profile. Keep the profile public and the code in place until you hear from us.',
+    code: 'Proof code',
+    copy: 'Copy code',
+    copied: 'Code copied',
+    appliedOn: 'Applied',
+    approvedTitle: 'You’re verified',
+    approvedBody:
+      'The badge shows on your wardrobe and all your items. You can take the code out of your bio now.',
+    toWardrobe: 'Dress my wardrobe',
+    toStudio: 'Open Studio',
+    rejected: 'Your last application was not approved. You can apply again.',
+    revoked: 'Your badge was removed. You can apply again.',
+  },
+});
