@@ -2,9 +2,10 @@ import { idToken } from '@danchu/app/src/api/auth';
 import { queryOf } from '@danchu/app/src/api/descriptions';
 import { listen } from '@danchu/app/src/api/reads';
 import { App } from '@danchu/app/src/shell/App';
+import { Platform } from 'react-native';
 import { copies } from './files';
 import { standInMediaStore } from './mediaStore';
-import { standInPush } from './push';
+import { PUSH_DENIED_KEY, standInPush } from './push';
 import { sendWithProgress } from './sendWithProgress';
 import { settings, standInsUrl } from './settings';
 import { TestLogins } from './TestLogins';
@@ -16,8 +17,9 @@ const latestNotifications = (userId: string) =>
     limit: 3,
   });
 
-const push = standInPush((userId, onChange) =>
-  listen(latestNotifications(userId), onChange, console.info),
+const push = standInPush(
+  (userId, onChange) => listen(latestNotifications(userId), onChange, console.info),
+  () => Platform.OS === 'web' && PUSH_DENIED_KEY in localStorage,
 );
 
 const media = standInMediaStore({

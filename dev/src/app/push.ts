@@ -8,25 +8,31 @@ export interface Stamped {
 
 type WatchLatest = (userId: string, onChange: (notifications: Stamped[]) => void) => () => void;
 
+/** A browser whose localStorage holds this key refuses permission for push. */
+export const PUSH_DENIED_KEY = 'deny-push';
+
 /** Receives each push that is stamped while the member is registered. */
-export function standInPush(watchLatest: WatchLatest): PushService {
+export function standInPush(watchLatest: WatchLatest, isDenied: () => boolean): PushService {
   const listeners = new Set<(message: PushMessage) => void>();
   let stopWatching: (() => void) | undefined;
 
   return {
     async register(userId) {
       stopWatching?.();
+      if (isDenied()) return 'denied';
       const seen = new Set<string>();
       let isBacklog = true;
-      stopWatching = watchLatest(userId, (notifications) => {
-        for (const { id, push } of notifications) {
-          if (!push || seen.has(id)) continue;
-          seen.add(id);
-          if (!isBacklog) listeners.forEach((listener) => listener(push));
-        }
-        isBacklog = false;
+      return new Promise((resolve) => {
+        stopWatching = watchLatest(userId, (notifications) => {
+          for (const { id, push } of notifications) {
+            if (!push || seen.has(id)) continue;
+            seen.add(id);
+            if (!isBacklog) listeners.forEach((listener) => listener(push));
+          }
+          isBacklog = false;
+          resolve('granted');
+        });
       });
-      return 'granted';
     },
     unregister: async () => stopWatching?.(),
     onReceive(listener) {

@@ -11,26 +11,15 @@ import { devServices } from './services';
 
 const createServices = () => devServices(placeOfThisProcess(), logger);
 
-export const {
-  account,
-  items,
-  orders,
-  wardrobes,
-  events,
-  admin,
-  paymentWebhook,
-  startJob,
-  sweepEveryMinute,
-  sweepHourly,
-} = createCloudFunctions(createServices);
-
 let backend: Backend | undefined;
 
 /** The stand-in server calls this after it moves the clock. */
-export const finishDueWork = onRequest(
+const finishDueWork = onRequest(
   { region: REGION, timeoutSeconds: 540 },
   async (_request, response) => {
     await finishDueWorkBesideTriggers((backend ??= createBackend(createServices())));
     response.end();
   },
 );
+
+export = { ...createCloudFunctions(createServices), finishDueWork };

@@ -21,7 +21,7 @@ import { pointAtEmulators } from './loopback';
 import type { Processes } from './processes';
 
 /** A function's own output, and the emulator's errors. */
-const WORTH_PRINTING = /^> (?!.*"severity":"DEBUG")|^⬢|\berror\b/i;
+const WORTH_PRINTING = /^> (?!.*"severity":"DEBUG")|^⬢ +(functions|firestore)|\berror\b/i;
 
 /** Everything behind the app: the emulators, the stand-in server, the seed and the scheduler. */
 export class Stack implements Controls {

@@ -4,8 +4,8 @@ export const FAULTS = {
   slow: 'Calls take five seconds',
   down: 'Calls fail and do nothing',
   answer_lost: 'Calls take effect, but the answer is lost',
-  key_forgotten: 'A repeated refund or transfer counts as a new one',
-  needs_confirm: 'An approved payment is only authorized until confirmed',
+  key_forgotten: 'Idempotency keys are forgotten',
+  needs_confirm: 'Payments wait for a confirm call',
   wrong_amount: 'The buyer is charged ₩100 too much',
   refund_pending: 'Refunds stay pending',
   refund_refused: 'Refunds are refused',
@@ -14,7 +14,7 @@ export const FAULTS = {
   webhook_lost: 'Webhooks never arrive',
   webhook_late: 'Webhooks wait until released',
   webhook_repeated: 'Webhooks arrive three times',
-  webhook_out_of_order: 'An older webhook arrives after the last one',
+  webhook_out_of_order: 'Webhooks arrive out of order',
   webhook_forged: 'Webhooks carry a wrong signature',
 };
 

@@ -34,6 +34,7 @@ dt,
   text-align: center;
 }
 .letter {
+  margin-top: 8px;
   white-space: pre-wrap;
 }
 

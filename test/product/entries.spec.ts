@@ -1,0 +1,86 @@
+import { cp, writeFile } from 'node:fs/promises';
+import type { Server } from 'node:http';
+import { join } from 'node:path';
+import { urlOf } from '@danchu/dev/src/addresses';
+import { functionUrl } from '@danchu/dev/src/place';
+import { postJson } from '@danchu/dev/src/request';
+import { startEmulators } from '@danchu/dev/src/runner/emulators';
+import { serveWebBuild } from '@danchu/dev/src/runner/expo';
+import { workFolderOf } from '@danchu/dev/src/runner/folders';
+import { pointAtEmulators } from '@danchu/dev/src/runner/loopback';
+import { scratchPlace } from '@danchu/dev/src/runner/places';
+import { Processes } from '@danchu/dev/src/runner/processes';
+import { Inbox } from '@danchu/dev/src/standIns/inbox';
+import { expect, test } from '../support/browser';
+import { button, shown, withAddress } from '../support/orderScreens';
+import { productPorts as ports } from '../support/ports';
+import { newBankAccount } from '../support/samples';
+import { chooseNickname, signInByCode } from '../support/signIn';
+import { BUILT_FUNCTIONS, EXPORTED_APP } from './release';
+
+const processes = new Processes();
+const smtp = new Inbox();
+let site: Server | undefined;
+
+test.beforeAll(async () => {
+  const folder = join(workFolderOf(ports), 'functions');
+  const settings = `WEB_URL=${urlOf(ports.app)}\nMAIL_FROM=no-reply@danchu.example`;
+  await cp(BUILT_FUNCTIONS, folder, { recursive: true });
+  await writeFile(join(folder, '.env'), settings);
+  // The emulator takes a secret from this file, and then leaves Secret Manager alone.
+  await writeFile(join(folder, '.secret.local'), `SMTP_URL=${await smtp.listen(ports.smtp)}`);
+
+  pointAtEmulators(ports);
+  site = await serveWebBuild(EXPORTED_APP, scratchPlace(ports.app));
+  await startEmulators(processes, { ports, withFunctions: true });
+});
+
+test.afterAll(async () => {
+  site?.close();
+  await Promise.all([processes.stopAll(), smtp.close()]);
+});
+
+test('a code arrives by the SMTP server in the settings, and Sell says what it lacks', async ({
+  open,
+}) => {
+  const page = await open('/sign-in');
+  await expect(button(page, 'Send me a code')).toBeVisible();
+  await expect(button(page, 'Operator')).toBeHidden();
+  await signInByCode(
+    page,
+    { mailsTo: async ({ email }) => smtp.to(email) },
+    'first@danchu.example',
+  );
+  await chooseNickname(page, '첫손님');
+  await expect(page).not.toHaveURL(/sign-in/);
+
+  await page.goto('/sell');
+  await expect(shown(page, /Photo storage is not connected yet/)).toBeVisible();
+});
+
+test('browsing and Buy work, and Pay says that no gateway is connected', async ({ shop, open }) => {
+  const [seller, buyer] = await Promise.all([shop.member(), shop.member()]);
+  const item = await shop.item(seller, { photoKeys: [`${seller.id}/photo.jpg`] });
+  await withAddress(shop, buyer);
+
+  const page = await open('/search', { as: buyer });
+  await shown(page, item.title).click();
+  await button(page, 'Buy').click();
+  await button(page, /^Pay/).click();
+
+  await expect(shown(page, 'Payments are not connected yet.')).toBeVisible();
+  expect(await shop.all('orders')).toMatchObject([{ itemId: item.id, state: 'pending_payment' }]);
+  expect(await shop.all('payments')).toEqual([]);
+});
+
+test('with no gateway the sweeps run, and no bank account or webhook is accepted', async ({
+  shop,
+}) => {
+  for (const sweep of ['sweepEveryMinute-0', 'sweepHourly-0']) {
+    expect((await postJson(functionUrl(ports, sweep))).status).toBe(200);
+  }
+  const member = await shop.member();
+  const saving = member.call('account', 'saveBankAccount', newBankAccount());
+  await expect(saving).rejects.toThrow('gateway_not_connected');
+  await expect(postJson(functionUrl(ports, 'paymentWebhook'))).rejects.toThrow('answered 400');
+});

@@ -1,0 +1,17 @@
+// The emulator enforces no index, so this holds the queries that the tests ran against the declared ones.
+import { indexes } from '../../firestore.indexes.json';
+import { missingIndexes } from '../support/indexes';
+import { readIndexUsage } from '../support/indexUsage';
+
+async function main() {
+  const queries = await readIndexUsage();
+  if (queries.length === 0) throw new Error('Run the backend or browser tests first.');
+
+  const missing = missingIndexes(queries, indexes);
+  if (missing.length === 0) return console.log('Every query that ran has its index.');
+  console.error(`firestore.indexes.json lacks ${missing.length}:`);
+  console.log(`[\n${missing.map((index) => JSON.stringify(index)).join(',\n')}\n]`);
+  process.exitCode = 1;
+}
+
+void main();

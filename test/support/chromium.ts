@@ -1,0 +1,40 @@
+import type { PlaywrightTestConfig } from '@playwright/test';
+import which from 'which';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+  const onPath = NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  const found = process.env.CHROMIUM_PATH ?? onPath;
+  if (!found) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  return found;
+}
+
+export const launchOptions = {
+  executablePath: findChromium(),
+  args: [
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--disable-sync',
+    '--disable-quic',
+    '--disable-gpu',
+    '--no-first-run',
+  ],
+};
+
+/** What every Playwright config here starts from. */
+export const onPhoneScreen = {
+  retries: 0,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    launchOptions,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    // Far from Seoul, so that a time shown in the device's zone is noticed.
+    timezoneId: 'America/Los_Angeles',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+} satisfies PlaywrightTestConfig;
