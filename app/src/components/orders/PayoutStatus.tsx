@@ -1,0 +1,44 @@
+import type { Payout } from '@danchu/domain';
+import { StyleSheet, View } from 'react-native';
+import { useFormat, useText } from '../../i18n';
+import { payoutText } from '../../i18n/text/payouts';
+import { space } from '../../theme';
+import { Tag } from '../Tag';
+import { Text } from '../Text';
+
+const TONES = {
+  scheduled: 'amber',
+  sent: 'success',
+  failed: 'danger',
+  held: 'dark',
+  void: 'neutral',
+} as const;
+
+function stageOf({ state, heldFor, transferId, awaitsAccount }: Payout) {
+  if (state === 'held') return heldFor ?? 'dispute';
+  if (state !== 'scheduled') return state;
+  if (transferId) return 'on_its_way';
+  return awaitsAccount ? 'needs_account' : 'scheduled';
+}
+
+/** Where a seller's money is. */
+export function PayoutStatus({ payout }: { payout: Payout }) {
+  const t = useText(payoutText);
+  const format = useFormat();
+  const stage = stageOf(payout);
+  const day = payout.sentAt ?? payout.scheduledFor;
+  return (
+    <View style={styles.status}>
+      <Tag label={t(`stage.${stage}`)} tone={TONES[payout.state]} />
+      <Text variant="caption" tone="soft" style={styles.about}>
+        {stage === 'failed' && `${payout.failure} `}
+        {t(`about.${stage}`, { day: day ? format.day(day) : '' })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  about: { flex: 1 },
+});

@@ -1,0 +1,11 @@
+import type { Routes } from '../../shell/route';
+
+export const checkoutRoutes: Routes<{
+  Checkout: { orderId: string };
+}> = {
+  Checkout: {
+    path: 'checkout/:orderId',
+    access: 'member',
+    load: async () => (await import('./CheckoutScreen')).CheckoutScreen,
+  },
+};

@@ -1,0 +1,34 @@
+import type { PostalAddress, Purchase } from '@danchu/domain';
+import { createURL } from 'expo-linking';
+import { useEffect, useEffectEvent } from 'react';
+import { call, useAction, useHasPassed, useOnline } from '../../api';
+import { visitPayPage } from '../../integrations/payPage';
+
+/** Takes the buyer to the gateway and back. The outcome comes through the live order, never from the return. */
+export function usePayment({ id: orderId, paymentId, holdEndsAt }: Purchase) {
+  const online = useOnline();
+  const hasEnded = useHasPassed(holdEndsAt);
+  // If this fails, the webhook and the server's own watch still settle the order.
+  const check = useAction(() => call('orders', 'checkPayment', { orderId }));
+
+  const pay = useAction(async (address: PostalAddress, couponId: string | null) => {
+    const returnUrl = createURL(`checkout/${orderId}`);
+    const { payUrl } = await call('orders', 'pay', { orderId, address, couponId, returnUrl });
+    if (!payUrl) return;
+    await visitPayPage(payUrl, returnUrl);
+    await check.run();
+  });
+
+  const askForNews = useEffectEvent(() => {
+    if (paymentId || hasEnded) void check.run();
+  });
+  useEffect(() => {
+    if (online) askForNews();
+  }, [online, hasEnded]);
+
+  return {
+    ...pay,
+    canPay: online && !hasEnded,
+    isAwaited: paymentId !== null && !pay.isPending && !pay.error,
+  };
+}

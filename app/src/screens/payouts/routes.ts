@@ -1,0 +1,23 @@
+import type { Routes } from '../../shell/route';
+
+export const payoutsRoutes: Routes<{
+  Payouts: undefined;
+  BankAccount: undefined;
+  AdminPayouts: undefined;
+}> = {
+  Payouts: {
+    path: 'payouts',
+    access: 'member',
+    load: async () => (await import('./PayoutsScreen')).PayoutsScreen,
+  },
+  BankAccount: {
+    path: 'payouts/account',
+    access: 'member',
+    load: async () => (await import('./BankAccountScreen')).BankAccountScreen,
+  },
+  AdminPayouts: {
+    path: 'admin/payouts',
+    access: 'operator',
+    load: async () => (await import('./AdminPayoutsScreen')).AdminPayoutsScreen,
+  },
+};
