@@ -23,6 +23,9 @@ function useFacts({ record, createdAt }: User): Fact[] {
     ],
     shipping && [t('onTime'), `${shipping.onTimePercent}%`, t('onTimeBody')],
     shipping && [t('usualTime'), t('withinDays', { count: shipping.usualDays })],
+    record.neverShipped > 0
+      ? [t('neverShipped'), format.number(record.neverShipped), t('neverShippedBody')]
+      : null,
     [t('refunds'), format.number(record.disputeRefunds), t('refundsBody')],
     reviews && [t('rating'), reviews.average, t('ratingBody', { count: reviews.count })],
     [t('payoutAccount'), account, t('payoutBody')],

@@ -9,7 +9,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { SellerSheet } from './SellerSheet';
 import { Signal, SIGNAL_ICON_SIZE } from './Signal';
-import { standingOf } from './standing';
+import { standingOf, type Standing } from './standing';
 import { StandingIcon } from './StandingIcon';
 
 function Figure({ value, label }: { value: string; label: string }) {
@@ -40,16 +40,24 @@ function Figures({ record }: { record: SellerRecord }) {
   );
 }
 
+/** What the figures leave unsaid. The Trusted seller mark has already weighed the refunds. */
+function useLine({ completedSales, disputeRefunds }: SellerRecord, standing: Standing): string {
+  const t = useText(sellerText);
+  if (standing === 'suspended') return t('suspendedBody');
+  const sentences = [
+    standing === 'new' && t('salesSoFar', { count: completedSales }),
+    standing !== 'trusted' && disputeRefunds > 0 && t('refundCount', { count: disputeRefunds }),
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
 /** A seller's standing and three figures at most. A tap explains the rest. */
 export function RecordSummary({ seller }: { seller: User }) {
   const t = useText(sellerText);
   const [isExplaining, setIsExplaining] = useState(false);
   const { record } = seller;
   const standing = standingOf(record);
-  const lines: Partial<Record<typeof standing, string>> = {
-    suspended: t('suspendedBody'),
-    new: t('salesSoFar', { count: record.completedSales }),
-  };
+  const line = useLine(record, standing);
 
   return (
     <>
@@ -61,7 +69,7 @@ export function RecordSummary({ seller }: { seller: User }) {
         <Signal
           icon={<StandingIcon standing={standing} />}
           title={t(`standing.${standing}`)}
-          body={lines[standing]}
+          body={line}
           trailing={<ChevronRight size={SIGNAL_ICON_SIZE} color={colors.strongLine} />}
         />
         {!record.suspended && <Figures record={record} />}

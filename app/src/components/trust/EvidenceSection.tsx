@@ -88,7 +88,7 @@ export function EvidenceSection({ item: { evidence, pledgedAt } }: { item: Item 
 }
 
 const styles = StyleSheet.create({
-  facts: { gap: space.sm },
+  facts: { gap: space.sm, marginVertical: space.xs },
   measurements: { flexDirection: 'row', flexWrap: 'wrap' },
   measurement: { minWidth: 68 },
 });

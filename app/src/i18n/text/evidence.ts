@@ -5,7 +5,7 @@ export const evidenceText = defineText({
     title: '정품 정보',
     caption: '판매자가 직접 밝힌 내용이에요. 단추는 상품을 검수하지 않아요.',
     pledge: '판매자가 정품임을 약속했어요',
-    pledgeBody: '%{date} 서약 · 가품으로 판정되면 판매가 정지돼요.',
+    pledgeBody: '%{date}에 서약했어요. 가품으로 판정되면 이 판매자의 모든 판매가 정지돼요.',
     ifFake: '가품이면 전액 환불해 드려요',
     ifFakeBody:
       '구매 확정 전, 발송 후 7일 안에 신고해 주세요. 결제 금액을 보관한 채 운영자가 판정해요.',
@@ -26,7 +26,7 @@ export const evidenceText = defineText({
     pledgeBody: 'Pledged %{date}. A seller who sends a fake is suspended.',
     ifFake: 'If it is fake, you are refunded in full',
     ifFakeBody:
-      'Report it before you confirm, within 7 days of shipping. Your money stays held while we decide.',
+      'Report it before you confirm, within 7 days of shipping. We hold the money and decide.',
     boughtFrom: 'Bought from',
     boughtYear: 'Year bought',
     year: '%{year}',
