@@ -23,10 +23,17 @@ function scriptOperatorQueues(script: Script) {
   );
 }
 
+/** The test logins have read all but the last day's news. */
+function scriptReading(script: Script) {
+  for (const id of ['buyer', 'seller', 'minji'])
+    script.at(1, id, () => script.stage.callAs(id)('wardrobes', 'markAllRead', {}));
+}
+
 /** Two months of a living shop, made through the real calls. */
 export function seedDemo(stage: Stage) {
   const script = new Script(stage);
   scriptPeople(script);
+  scriptReading(script);
   scriptListings(script);
   scriptMarkets(script);
   scriptLikes(script);

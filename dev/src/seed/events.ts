@@ -35,7 +35,7 @@ function scriptPromotion(
 export function scriptPromotions(script: Script) {
   scriptPromotion(script, MINJI_PIECES, 'clay', 21, {
     id: 'welcome',
-    title: '마음에 둔 옷, 지금 데려가세요',
+    title: '찜해 둔 옷 데려가세요',
     kind: 'coupon',
     value: 5_000,
     valueType: 'amount',

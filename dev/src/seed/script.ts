@@ -1,4 +1,4 @@
-import { before, DAY, dayOf, HOUR, startOf, after } from '@danchu/domain';
+import { after, before, DAY, dayOf, HOUR, MINUTE, startOf } from '@danchu/domain';
 import type { Stage } from '../seeding/stage';
 
 type Step = () => Promise<unknown>;
@@ -18,14 +18,19 @@ export class Script {
     this.moments.set(daysAgo, moment.set(memberId, [...(moment.get(memberId) ?? []), step]));
   }
 
-  /** A negative number of days lies ahead. */
+  /** A whole number of days ago falls between 10:00 and 18:00 in Seoul; a fraction is taken exactly. */
   timeOf(daysAgo: number): Date {
-    return before(this.today, daysAgo * DAY);
+    if (daysAgo < 1) return before(this.today, daysAgo * DAY);
+    return after(this.midnight(daysAgo), 10 * HOUR + ((daysAgo * 197 * MINUTE) % (8 * HOUR)));
   }
 
-  /** A round hour in Seoul on that day, as calls take it. */
+  /** A round hour in Seoul on that day, as calls take it. A negative number of days lies ahead. */
   hourOf(daysAgo: number, hour: number): string {
-    return after(startOf(dayOf(this.timeOf(daysAgo))), hour * HOUR).toISOString();
+    return after(this.midnight(daysAgo), hour * HOUR).toISOString();
+  }
+
+  private midnight(daysAgo: number): Date {
+    return startOf(dayOf(before(this.today, daysAgo * DAY)));
   }
 
   async play() {

@@ -18,6 +18,7 @@ export interface Draw {
   /** When the state next changes by itself, for the sweep. */
   dueAt: Date | null;
   entrantCount: number;
+  countedAt: Date;
   createdAt: Date;
 }
 
@@ -40,6 +41,10 @@ export function drawStateAt(draw: DrawWindow, now: Date): DrawState {
   if (now >= draw.closesAt) return 'closed';
   return now >= draw.opensAt ? 'open' : 'scheduled';
 }
+
+/** The stored count can be a minute old, but an entrant sees their own entry in it at once. */
+export const entrantsSeenWith = (entry: DrawEntry | null | undefined, draw: Draw): number =>
+  draw.entrantCount + (entry && entry.createdAt > draw.countedAt ? 1 : 0);
 
 export interface DrawCollections {
   draws: Draw;

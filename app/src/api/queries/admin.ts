@@ -37,6 +37,10 @@ export const paymentById = (id: string) => documentOf('payments', id);
 
 export const operatorLog = queryOf('operatorLog', { orderBy: [['createdAt', 'desc']], limit: 20 });
 
+export const applicationById = (id: string) => documentOf('influencerApplications', id);
+
+export const caseById = (id: string) => documentOf('reportCases', id);
+
 export const reconciliations = queryOf('reconciliations', {
   orderBy: [['checkedAt', 'desc']],
   limit: 20,

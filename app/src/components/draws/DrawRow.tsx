@@ -1,4 +1,4 @@
-import { coverKeyOf, type Draw, type DrawEntry } from '@danchu/domain';
+import { coverKeyOf, entrantsSeenWith, type Draw, type DrawEntry } from '@danchu/domain';
 import { StyleSheet, View } from 'react-native';
 import { useFormat, useText } from '../../i18n';
 import { drawText } from '../../i18n/text/draws';
@@ -19,7 +19,7 @@ export function DrawRow({ draw, entry, onPress }: Props) {
   const format = useFormat();
   const odds = [
     t('winners', { count: draw.winnersCount }),
-    t('entrants', { count: draw.entrantCount }),
+    t('entrants', { count: entrantsSeenWith(entry, draw) }),
   ];
 
   return (

@@ -29,19 +29,20 @@ export function Banner({ promotion }: { promotion: Promotion }) {
         </View>
       )}
       <LinearGradient
-        colors={[colors.veil, colors.veilClear]}
-        start={{ x: 0.2, y: 0 }}
-        end={{ x: 0.8, y: 0 }}
+        colors={[colors.text, colors.scrim, colors.scrimClear]}
+        locations={[0.1, 0.48, 0.82]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 0 }}
         style={StyleSheet.absoluteFill}
       />
       <View style={[styles.words, isWide && styles.wideWords]}>
-        <Text variant="captionStrong" tone="soft" numberOfLines={2}>
+        <Text variant={isWide ? 'body' : 'caption'} tone="inverse" numberOfLines={2}>
           {promotion.title}
         </Text>
-        <Text variant={isWide ? 'title' : 'section'} numberOfLines={2}>
+        <Text variant={isWide ? 'title' : 'section'} tone="inverse">
           {headline}
         </Text>
-        <Text variant="label" tone="soft" style={styles.until}>
+        <Text variant="label" tone="inverse" style={styles.until}>
           {until}
         </Text>
       </View>
@@ -52,13 +53,14 @@ export function Banner({ promotion }: { promotion: Promotion }) {
 const styles = StyleSheet.create({
   frame: {
     width: '100%',
+    maxWidth: '100%',
     aspectRatio: BANNER_RATIO,
     overflow: 'hidden',
     borderRadius: radius.cover,
   },
-  picture: { flex: 1, justifyContent: 'center', backgroundColor: colors.amberTint },
+  picture: { flex: 1, justifyContent: 'center', backgroundColor: colors.text },
   emblem: { position: 'absolute', right: '10%' },
-  words: { width: '54%', gap: space.xs, paddingLeft: space.gutter },
+  words: { width: '47%', minWidth: 160, gap: space.xs, paddingLeft: space.gutter },
   wideWords: { paddingLeft: space.xxl },
   until: { marginTop: space.xs },
 });

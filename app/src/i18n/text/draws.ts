@@ -17,7 +17,6 @@ export const drawText = defineText({
     closes: '응모 마감',
     entrantCount: '응모 인원',
     winnersCount: '당첨 인원',
-    people: '%{count}명',
   },
   en: {
     scheduled: 'Coming soon',
@@ -35,6 +34,5 @@ export const drawText = defineText({
     closes: 'Closes',
     entrantCount: 'Entrants',
     winnersCount: 'Winners',
-    people: { one: '1 person', other: '%{count} people' },
   },
 });

@@ -1,8 +1,7 @@
 import type { Draw } from '@danchu/domain';
 import Check from 'lucide-react-native/icons/check';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
-import { call, useAction, useOnline, useRead } from '../../api';
-import { entryOf } from '../../api/queries/draws';
+import { call, useAction, useOnline } from '../../api';
 import { Button } from '../../components/Button';
 import { useDrawState } from '../../components/draws/useDrawState';
 import { ErrorMessage } from '../../components/ErrorMessage';
@@ -10,15 +9,15 @@ import { StatusMessage } from '../../components/StatusMessage';
 import { useText } from '../../i18n';
 import { drawText } from '../../i18n/text/draws';
 import { eventText } from '../../i18n/text/events';
-import { useMe, useMemberAction, useMyId } from '../../session';
+import { useMe, useMemberAction } from '../../session';
 import { useGo } from '../../shell/go';
+import { useMyEntry } from './useMyEntry';
 
 /** The member's part in a draw: Enter, then "Entered", then won or lost. */
 export function Entry({ draw }: { draw: Draw }) {
   const t = useText(eventText);
   const go = useGo();
-  const myId = useMyId();
-  const read = useRead(myId ? entryOf(myId, draw.id) : null, { live: true, keep: true });
+  const read = useMyEntry(draw.id);
   const orderId = read.data?.orderId;
 
   if (orderId) {

@@ -8,6 +8,7 @@ import { Banner, useBannerFrame } from '../../components/promotions/Banner';
 import { Terms } from '../../components/promotions/Terms';
 import { ReadView } from '../../components/ReadView';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
 import { useFormat, useText } from '../../i18n';
 import { promotionText } from '../../i18n/text/promotions';
 import { NextStep } from './NextStep';
@@ -31,6 +32,9 @@ export function PromotionScreen({ promotionId }: { promotionId: string }) {
               <Banner promotion={promotion} />
             </View>
             <Card>
+              <Text variant="heading" heading={2}>
+                {promotion.title}
+              </Text>
               <FactRow label={t('starts')} value={format.dateTime(promotion.startsAt)} />
               <FactRow label={t('ends')} value={format.dateTime(promotion.endsAt)} />
             </Card>

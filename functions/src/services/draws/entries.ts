@@ -7,9 +7,10 @@ import { defineRecount } from '../../workers/recount';
 export const entriesOf = (db: Database, drawId: string) =>
   db.collection('drawEntries').where('drawId', '==', drawId);
 
-export const entrantRecount = defineRecount('countEntrants', async ({ db }, drawId) =>
-  db.doc('draws', drawId).update({ entrantCount: await db.count(entriesOf(db, drawId)) }),
-);
+export const entrantRecount = defineRecount('countEntrants', async ({ db, clock }, drawId) => {
+  const entrantCount = await db.count(entriesOf(db, drawId));
+  await db.doc('draws', drawId).update({ entrantCount, countedAt: clock.now() });
+});
 
 export const enter: Handler<'events', 'enter'> = async (ctx, member, { drawId }) => {
   const id = idOf(member.id, drawId);

@@ -18,7 +18,7 @@ const hasEnded = (draw: Draw, now: Date) => stateFields(draw, now).dueAt === nul
 export const saveDraw: Handler<'admin', 'saveDraw'> = (ctx, operator, terms) =>
   transact(ctx, async (tx) => {
     const stored = await tx.find('draws', terms.id);
-    const draw = { entrantCount: 0, createdAt: tx.now, ...stored, ...terms };
+    const draw = { entrantCount: 0, countedAt: tx.now, createdAt: tx.now, ...stored, ...terms };
     if (isDeepStrictEqual(draw, stored)) return;
     if (stored && hasEnded(stored, tx.now)) throw new Refusal('draw_closed');
 

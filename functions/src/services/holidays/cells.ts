@@ -6,7 +6,7 @@ import { parse } from 'date-fns/parse';
 const WEEKDAY =
   '[월화수목금토일](?:요일)?|(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?';
 const WEEKDAY_OR_MIDNIGHT = new RegExp(
-  `(?:[ (]+(?:${WEEKDAY})\\)?|[ T]0?0:00(?::00(?:\\.0+)?)?(?:Z|\\+09:00)?)$`,
+  `(?:[ (]{1,2}(?:${WEEKDAY})\\)?|[ T]0?0:00(?::00(?:\\.0+)?)?(?:Z|\\+09:00)?)$`,
   'i',
 );
 const WITH_MONTH_NAME = ['MMMM d, yyyy', 'd MMMM yyyy', 'd-MMMM-yyyy'];

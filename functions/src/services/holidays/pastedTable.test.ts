@@ -13,6 +13,7 @@ describe('a pasted holiday table', () => {
       'semicolons under a title',
       '2028년 공휴일, 은행\n\n날짜;이름\n2028.5.2;부처님 오신 날\n;\n2028.12.25;성탄절',
     ],
+    ['a dated title', '작성일,2027-11-30\n날짜,이름\n2028-05-02,부처님 오신 날\n2028-12-25,성탄절'],
     ['tabs', '2028. 5. 2.\t부처님 오신 날\n\n2028. 12. 25.\t성탄절\n이상'],
     [
       'other columns',
@@ -54,6 +55,7 @@ describe('a pasted holiday table', () => {
     ['2028-10-02,2028-10-04,추석', 'several_dates_on_line', { line: 1 }],
     ['2028-10-02 ~ 2028-10-04 추석', 'several_dates_on_line', { line: 1 }],
     ['2028-01-01,a\n2028-03-01,"b\n2028-05-05,c', 'unclosed_quote_on_line', { line: 2 }],
+    [`2028-01-01,${'가'.repeat(81)}`, 'name_too_long_on_line', { line: 1, max: 80 }],
     ['Date,Name\n', 'no_holidays_found', {}],
   ])('refuses %j', (text, code, values) => {
     expect(() => readPastedTable(text)).toThrow(expect.objectContaining({ code, values }));

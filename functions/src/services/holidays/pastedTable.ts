@@ -11,12 +11,17 @@ interface Row {
 const DELIMITERS = ['\t', ';', ',', '|'];
 const QUOTED_LENGTH = 40;
 
+const DATE_HEADING = /date|^day$|날짜|일자|시작일/i;
 const NAME_HEADING = /subject|name|title|summary|이름|명칭|휴일명|제목/i;
 const END_OF_RANGE = /^[~∼] ?\d|^\p{Pd} ?\d+[-./]\d/u;
 const DATE_THEN_NAME = /^(\d{8}|\d{4}\D{1,2}\d{1,2}\D{1,2}\d{1,2}[.일]?) (.+)$/;
 
-const isNameHeading = (cell: string) => NAME_HEADING.test(cell);
 const filled = ({ cells }: Row) => cells.filter((cell) => cell !== '');
+
+const isHeader = (row: Row) =>
+  filled(row).length > 1 &&
+  [DATE_HEADING, NAME_HEADING].every((heading) => row.cells.some((cell) => heading.test(cell))) &&
+  !row.cells.some(isDateLike);
 
 function split(text: string, delimiter: string) {
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
@@ -66,36 +71,40 @@ function dayIn(row: Row): Day {
 }
 
 /** Where a table has names in several languages, the Korean one is taken. */
-function nameIn({ line, cells }: Row, headings: string[]): string {
-  const headed = cells.filter((_, column) => isNameHeading(headings[column] ?? '')).filter(isName);
-  const names = headed.length > 0 ? headed : cells.filter(isName);
-  const cell = names.find((text) => /\p{Script=Hangul}/u.test(text)) ?? names[0];
-  const name = v.safeParse(holidayNameField, cell ?? '');
-  if (name.success) return name.output;
+function nameIn({ cells }: Row, header: Row | undefined): string {
+  const headed = cells.filter((_, column) => NAME_HEADING.test(header?.cells[column] ?? ''));
+  const names = (headed.some(isName) ? headed : cells).filter(isName);
+  return names.find((name) => /\p{Script=Hangul}/u.test(name)) ?? names[0] ?? '';
+}
+
+/** Two holidays can fall on one day. */
+function joinNames(earlier: string | undefined, name: string, line: number): string {
+  const both = earlier?.includes(name) ? earlier : [earlier, name].filter(Boolean).join(' · ');
+  const checked = v.safeParse(holidayNameField, both);
+  if (checked.success) return checked.output;
   throw new Refusal('name_too_long_on_line', { line, max: MAX_HOLIDAY_NAME_LENGTH });
 }
 
 /** Reads holidays from a CSV file or from cells copied out of a spreadsheet. One bad row refuses it all. */
 export function readPastedTable(text: string) {
-  const names = new Map<Day, Set<string>>();
+  const rows = rowsOf(text);
+  const header = rows.find(isHeader);
+  const names = new Map<Day, string>();
   const skippedLines: number[] = [];
-  let headings: string[] = [];
 
-  for (const row of rowsOf(text)) {
-    const isHeader = row.cells.some(isNameHeading);
-    const isCaption = names.size === 0 || isHeader || filled(row).length === 1;
-    if (isCaption && !row.cells.some(isDateLike)) {
-      if (isHeader) headings = row.cells;
+  for (const row of rows) {
+    // Above the header even a date is no holiday: it says when the sheet was made.
+    const isTitle = header !== undefined && row.line < header.line;
+    const isNote = (names.size === 0 || filled(row).length === 1) && !row.cells.some(isDateLike);
+    if (isTitle || isNote || isHeader(row)) {
       skippedLines.push(row.line);
-      continue;
+    } else {
+      const day = dayIn(row);
+      names.set(day, joinNames(names.get(day), nameIn(row, header), row.line));
     }
-    const day = dayIn(row);
-    names.set(day, (names.get(day) ?? new Set<string>()).add(nameIn(row, headings)));
   }
 
   if (names.size === 0) throw new Refusal('no_holidays_found');
-  const holidays = [...names]
-    .map(([day, all]) => ({ day, name: [...all].filter(Boolean).join(' · ') }))
-    .sort((a, b) => a.day.localeCompare(b.day));
+  const holidays = [...names].sort().map(([day, name]) => ({ day, name }));
   return { holidays, skippedLines };
 }

@@ -1,7 +1,8 @@
 import type { Holiday } from '@danchu/domain';
 import type { ReactNode } from 'react';
 import { ListRow } from '../../../components/ListRow';
-import { useFormat, useText } from '../../../i18n';
+import { useFormat, useLocale, useText } from '../../../i18n';
+import { holidayNameIn } from '../../../i18n/holidayNames';
 import { adminHolidayText } from '../../../i18n/text/adminHolidays';
 
 interface Props {
@@ -16,7 +17,7 @@ export function HolidayRow({ holiday: { day, name }, ...row }: Props) {
   return (
     <ListRow
       {...row}
-      title={name || t('unnamed')}
+      title={holidayNameIn(useLocale(), name) || t('unnamed')}
       caption={`${format.date(day)} (${format.weekday(day)})`}
     />
   );

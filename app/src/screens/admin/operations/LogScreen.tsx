@@ -1,4 +1,4 @@
-import { paths, type OperatorLogEntry } from '@danchu/domain';
+import type { OperatorLogEntry } from '@danchu/domain';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { usePages } from '../../../api';
 import { operatorLog } from '../../../api/queries/admin';
@@ -11,6 +11,7 @@ import { adminText } from '../../../i18n/text/admin';
 import { adminLogText } from '../../../i18n/text/adminLog';
 import { useGo } from '../../../shell/go';
 import { useNickname } from '../useNickname';
+import { useLogSubject } from './useLogSubject';
 
 export function LogScreen() {
   const t = useText(adminLogText);
@@ -30,27 +31,20 @@ export function LogScreen() {
 const isWorded = (key: string): key is keyof typeof adminLogText.phrases.ko =>
   key in adminLogText.phrases.ko;
 
-function subjectPathOf({ action, fields }: OperatorLogEntry): string | undefined {
-  const drawId = action === 'saveDraw' ? fields.id : fields.drawId;
-  const memberId = fields.userId ?? fields.sellerId;
-  if (fields.orderId) return paths.order(fields.orderId);
-  if (drawId) return paths.draw(drawId);
-  return memberId && paths.wardrobe(memberId);
-}
-
 function LogRow({ entry }: { entry: OperatorLogEntry }) {
   const t = useText(adminLogText);
   const format = useFormat();
   const go = useGo();
   const { action, fields, outcome, createdAt } = entry;
   const byline = `${useNickname(entry.operatorId)} · ${format.date(createdAt)} ${format.time(createdAt)}`;
-  const path = subjectPathOf(entry);
+  const { name, path } = useLogSubject(entry);
 
   const choice = `choice.${fields.outcome ?? fields.approve}`;
   const facts = [
-    isWorded(choice) && t(choice),
     fields.day && format.date(fields.day),
-    fields.title ?? fields.name ?? fields.reason,
+    name,
+    isWorded(choice) && t(choice),
+    fields.reason,
     fields.active === 'false' && t('switchedOff'),
   ];
 

@@ -26,7 +26,7 @@ const TASKS = [
   ['draw', ['resumeDraw']],
 ] as const;
 
-export const taskOf = ({ kind }: Job) =>
+export const taskOf = ({ kind }: Pick<Job, 'kind'>) =>
   TASKS.find(([, kinds]) => kinds.some((one) => one === kind))?.[0] ?? 'upkeep';
 
 /** What leads from a job to its order. A payout has its order's id. */
