@@ -26,3 +26,8 @@ export async function chooseNickname(page: Page, nickname: string) {
   await page.getByRole('checkbox', { name: 'I agree to the terms' }).check();
   await page.getByRole('button', { name: 'Join Danchu' }).click();
 }
+
+export const tab = (page: Page, name: string) =>
+  page.getByRole('navigation').getByRole('link', { name });
+
+export const storedText = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));

@@ -1,0 +1,43 @@
+import { paths } from '@danchu/domain';
+import { expect, test } from '../support/browser';
+
+test('a link opened cold has Home behind it, and the sidebar beside it', async ({ shop, open }) => {
+  const item = await shop.item(await shop.member());
+  const page = await open(paths.item(item.id), { width: 1280 });
+  await expect(page).toHaveTitle(`${item.title} · Danchu`);
+  expect(await page.getByRole('navigation').boundingBox()).toMatchObject({ x: 0, width: 240 });
+
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect(page).toHaveURL('/');
+  await page.getByRole('link', { name: 'Search' }).click();
+  await expect(page.getByRole('link', { name: 'Search' })).toHaveAttribute('aria-current', 'page');
+  await page.goBack();
+  await expect(page.getByRole('link', { name: 'Home' })).toHaveAttribute('aria-current', 'page');
+});
+
+test('a wrong link, or one for another role, says so', async ({ shop, open }) => {
+  const page = await open('/no/such/page', { as: await shop.member() });
+  await expect(page.getByRole('heading', { name: 'There’s no such page' })).toBeVisible();
+  await expect(page).toBeAccessible();
+
+  for (const [path, heading] of [
+    ['/items/a%2Fb', 'This item isn’t available'],
+    ['/admin', 'For operators only'],
+    ['/studio', 'For verified influencers'],
+  ]) {
+    await page.goto(path);
+    await expect(page.getByRole('heading', { name: heading })).toBeVisible();
+  }
+});
+
+test('a sale counts on the My tab, and its toast opens the order', async ({ shop, open }) => {
+  const { seller, buyer, orderId, item } = await shop.order('pending_payment');
+  const page = await open('/sell', { as: seller });
+  await expect(page.getByRole('button', { name: 'Add photos' })).toBeVisible();
+
+  await shop.pay(buyer, orderId);
+  await page.getByRole('status').getByRole('button', { name: item.title }).click();
+  await expect(page).toHaveURL(paths.order(orderId));
+  await page.goBack();
+  await expect(page.getByRole('link', { name: 'My, 1 order waits on you' })).toBeVisible();
+});
