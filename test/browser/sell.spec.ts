@@ -25,6 +25,8 @@ test('check 2: Publish', async ({ shop, open }) => {
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(field(page, 'Title')).toBeEmpty();
   await page.getByRole('navigation').getByRole('link', { name: 'Search' }).click();
+  await page.getByRole('searchbox').fill(title);
+  await page.getByRole('searchbox').press('Enter');
   await expect(page.getByRole('button', { name: title }).first()).toBeVisible();
 });
 

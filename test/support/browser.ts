@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { portsAround } from '@danchu/dev/src/addresses';
+import { portsAround, urlOf } from '@danchu/dev/src/addresses';
 import { PUSH_DENIED_KEY } from '@danchu/dev/src/app/push';
 import type { Locale } from '@danchu/domain';
 import {
@@ -9,7 +9,7 @@ import {
   type ConsoleMessage,
   type Page,
 } from '@playwright/test';
-import { signedInStorage } from './sessions';
+import { createSessionEntry } from './sessions';
 import { StackShop } from './stackShop';
 
 interface OpenOptions {
@@ -80,15 +80,16 @@ export const test = base.extend<Fixtures, { stack: StackShop }>({
   open: async ({ browser, stack, consoleCheck, viewport }, provide) => {
     const contexts: BrowserContext[] = [];
     await provide(async (path, { as, push, locale = 'en', width = viewport!.width } = {}) => {
+      const localStorage = [];
+      if (as) localStorage.push(await createSessionEntry(stack.ports, as.id));
+      if (push === 'denied') localStorage.push({ name: PUSH_DENIED_KEY, value: '1' });
       const context = await browser.newContext({
         locale: DEVICE_LOCALES[locale],
         viewport: { width, height: viewport!.height },
-        storageState: as && (await signedInStorage(stack.ports, as.id)),
+        storageState: { cookies: [], origins: [{ origin: urlOf(stack.ports.app), localStorage }] },
       });
       contexts.push(context);
       consoleCheck.watch(context);
-      if (push)
-        await context.addInitScript((key) => localStorage.setItem(key, '1'), PUSH_DENIED_KEY);
       const page = await context.newPage();
       await page.goto(path);
       return page;

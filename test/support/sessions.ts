@@ -12,11 +12,10 @@ export async function signIn(ports: Ports, uid: string) {
   return (await response.json()) as { idToken: string; refreshToken: string };
 }
 
-/** A browser's storage as Firebase leaves it after that member signs in. */
-export async function signedInStorage(ports: Ports, uid: string) {
+/** The localStorage entry that Firebase Auth writes when `uid` signs in. */
+export async function createSessionEntry(ports: Ports, uid: string) {
   const { idToken: accessToken, refreshToken } = await signIn(ports, uid);
   const stsTokenManager = { accessToken, refreshToken, expirationTime: Date.now() + HOUR };
   const user = { uid, emailVerified: true, isAnonymous: false, providerData: [], stsTokenManager };
-  const entry = { name: `firebase:authUser:${API_KEY}:[DEFAULT]`, value: JSON.stringify(user) };
-  return { cookies: [], origins: [{ origin: urlOf(ports.app), localStorage: [entry] }] };
+  return { name: `firebase:authUser:${API_KEY}:[DEFAULT]`, value: JSON.stringify(user) };
 }

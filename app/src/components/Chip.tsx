@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { colors, radius, size, space } from '../theme';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, radius, size, space, useIsWide } from '../theme';
 import { CountBadge } from './CountBadge';
 import { Text } from './Text';
-import { Touchable, type TouchableProps } from './Touchable';
+import { switchedOn, Touchable, type TouchableProps } from './Touchable';
 
 interface Props extends Pick<TouchableProps, 'aria-label' | 'disabled'> {
   label: string;
@@ -18,9 +18,6 @@ interface Props extends Pick<TouchableProps, 'aria-label' | 'disabled'> {
   count?: number;
 }
 
-/** A browser calls a button that is on "pressed"; a phone calls it "selected". */
-const BUTTON_STATE = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
-
 export function Chip({
   label,
   onPress,
@@ -32,8 +29,7 @@ export function Chip({
   ...rest
 }: Props) {
   const ink = selected ? colors.textInverse : colors.text;
-  const state =
-    role === 'button' ? { [BUTTON_STATE]: selected } : { 'aria-checked': selected === true };
+  const state = role === 'button' ? switchedOn(selected) : { 'aria-checked': selected === true };
   return (
     <Touchable role={role} {...state} {...rest} onPress={() => onPress()} style={styles.target}>
       <View style={[styles.chip, selected && styles.selected, rest.disabled && styles.disabled]}>
@@ -55,7 +51,8 @@ export function Chip({
 
 /** Chips inside a gutter. They run off the screen's edge to show that they scroll, or they `wrap`. */
 export function ChipRow({ wrap, children }: { wrap?: boolean; children: ReactNode }) {
-  if (wrap) return <View style={styles.wrapping}>{children}</View>;
+  // A mouse cannot swipe.
+  if (useIsWide() || wrap) return <View style={styles.wrapping}>{children}</View>;
   return (
     <ScrollView
       horizontal
@@ -83,7 +80,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     minHeight: 36,
-    paddingHorizontal: 14,
+    paddingHorizontal: space.md,
     borderWidth: 1,
     borderColor: colors.line,
     borderRadius: radius.pill,

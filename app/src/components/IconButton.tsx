@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, size, space } from '../theme';
 import { CountBadge } from './CountBadge';
-import { Touchable, type TouchableProps } from './Touchable';
+import { switchedOn, Touchable, type TouchableProps } from './Touchable';
 
 const discs = StyleSheet.create({
   plain: {},
@@ -14,10 +14,17 @@ const discs = StyleSheet.create({
     backgroundColor: colors.card,
   },
   onPhoto: { width: 36, height: 36, backgroundColor: colors.veil },
+  onTile: { width: 30, height: 30, backgroundColor: colors.veil },
   onThumbnail: { width: 24, height: 24, backgroundColor: colors.veil },
 });
 
-const ICON_SIZES = { plain: size.icon, outlined: 20, onPhoto: 20, onThumbnail: 14 };
+const ICON_SIZES = {
+  plain: size.icon,
+  outlined: 20,
+  onPhoto: 20,
+  onTile: size.smallIcon,
+  onThumbnail: 14,
+};
 
 interface Props extends Omit<TouchableProps, 'onPress'> {
   icon: LucideIcon;
@@ -27,6 +34,8 @@ interface Props extends Omit<TouchableProps, 'onPress'> {
   variant?: keyof typeof discs;
   color?: string;
   filled?: boolean;
+  /** For a button that is on or off. */
+  selected?: boolean;
   count?: number;
 }
 
@@ -37,6 +46,7 @@ export function IconButton({
   variant = 'plain',
   color = colors.text,
   filled,
+  selected,
   count = 0,
   style,
   ...rest
@@ -44,6 +54,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
+      {...switchedOn(selected)}
       {...rest}
       onPress={() => onPress()}
       style={[styles.target, rest.disabled && styles.disabled, style]}

@@ -60,9 +60,16 @@ const styles = StyleSheet.create({
     padding: 3,
     paddingRight: 3 + TRAVEL,
     borderRadius: radius.pill,
-    backgroundColor: colors.strongLine,
+    backgroundColor: colors.line,
   },
   on: { backgroundColor: colors.text },
   disabled: { opacity: 0.45 },
-  knob: { width: KNOB, height: KNOB, borderRadius: radius.pill, backgroundColor: colors.card },
+  knob: {
+    width: KNOB,
+    height: KNOB,
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.strongLine,
+  },
 });

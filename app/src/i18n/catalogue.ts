@@ -19,6 +19,8 @@ export interface Catalogue<Key extends string> {
 
 export const PLACEHOLDER = /%\{(\w+)\}/g;
 
+const PLURAL_FORMS = ['zero', 'one'];
+
 function show(name: string, value: string | number | undefined, locale: Locale): string {
   if (typeof value !== 'number') return value ?? '';
   if (name.endsWith('Won')) return formatWon(value, locale);
@@ -28,6 +30,7 @@ function show(name: string, value: string | number | undefined, locale: Locale):
 function translator<Key extends string>(phrases: Phrases<Key>, locale: Locale): Translate<Key> {
   // Keys are flat, so a dot in one is no separator.
   const i18n = new I18n({ [locale]: phrases[locale] }, { locale, defaultSeparator: '/' });
+  i18n.pluralization.register(locale, (_, count) => [PLURAL_FORMS[count] ?? 'other', 'other']);
   // One pass: the library's own would fill a placeholder that a member typed into a title.
   i18n.interpolate = (_, phrase, { values }) =>
     phrase.replace(PLACEHOLDER, (_match, name: string) => show(name, values[name], locale));

@@ -42,7 +42,10 @@ describe.each(catalogues)('%s', (_name, { phrases }) => {
 
 describe('a phrase', () => {
   const { ko, en } = defineText({
-    ko: { 'sale.line': '%{title}: %{priceWon}', items: '상품 %{count}개' },
+    ko: {
+      'sale.line': '%{title}: %{priceWon}',
+      items: { zero: '상품 없음', other: '상품 %{count}개' },
+    },
     en: { 'sale.line': '%{title}: %{priceWon}', items: { one: '1 item', other: '%{count} items' } },
   }).in;
 
@@ -53,7 +56,7 @@ describe('a phrase', () => {
       '2,000 items',
     ]);
     expect(en('items', { count: '12.3K' })).toBe('12.3K items');
-    expect(ko('items', { count: 1 })).toBe('상품 1개');
+    expect([0, 1].map((count) => ko('items', { count }))).toEqual(['상품 없음', '상품 1개']);
   });
 
   test.each(['%{priceWon}', '{{priceWon}}', '$& $1 _#$#_', '<b>coat</b>'])(

@@ -5,7 +5,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { stripVTControlCharacters } from 'node:util';
 
 const GRACE_MS = 15_000;
-const LINES_KEPT = 30;
+const LINES_KEPT = 80;
 
 interface Program {
   name: string;

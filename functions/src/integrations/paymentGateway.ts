@@ -40,7 +40,7 @@ export interface AccountClaim {
 export interface VerifiedAccount {
   /** What a transfer is addressed to. */
   token: string;
-  /** The same whenever the same account is checked; the number cannot be worked out from it. */
+  /** Letters and digits, the same whenever this account is checked. It must not reveal the number. */
   fingerprint: string;
 }
 

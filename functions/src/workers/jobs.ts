@@ -5,8 +5,6 @@ import { ignoring, isAlreadyThere } from '../core/errors';
 import type { Tx } from '../core/transaction';
 
 export interface JobRun {
-  /** An earlier run began, so an outside call may already have been made: ask before sending again. */
-  isRetry: boolean;
   /** Where an earlier run's last checkpoint stood. */
   cursor: string | null;
   /** Commits the batch and the cursor together, and renews the lease. Fails if the job was taken over. */

@@ -30,25 +30,28 @@ async function runLeased(
   const failures = job.failures + Number(job.running);
   await save({ running: true, attempts: job.attempts + 1, failures, runAt: fromNow(LEASE) });
 
-  let ending: Partial<Job>;
   try {
     if (!kind) throw new Error(`No job is named ${job.kind}`);
     const next = await kind.run(ctx, job.payload, {
-      isRetry: job.attempts > 0,
       cursor: job.cursor,
       checkpoint: (cursor, batch) => save({ cursor, runAt: fromNow(LEASE) }, batch),
     });
     const timing = next
       ? { runAt: next.againAt }
       : { runAt: null, expiresAt: fromNow(KEEP_FINISHED) };
-    ending = { ...timing, failures: 0, lastError: null };
+    await save({ ...timing, running: false, failures: 0, lastError: null });
   } catch (error) {
     const description = describeError(error);
-    ctx.log.error('Job failed', { jobId: job.id, error: description });
     const [lastError] = description.split('\n');
-    ending = { runAt: fromNow(backOff(failures + 1)), failures: failures + 1, lastError };
+    // Saved first: a run that was only overtaken ends here, and is no failure to log.
+    await save({
+      running: false,
+      runAt: fromNow(backOff(failures + 1)),
+      failures: failures + 1,
+      lastError,
+    });
+    ctx.log.error('Job failed', { jobId: job.id, error: description });
   }
-  await save({ ...ending, running: false });
 }
 
 /** Runs a job if it is due and no one else holds it. Safe to call from any number of places at once. */

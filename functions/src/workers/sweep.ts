@@ -40,7 +40,6 @@ async function forEachDue(
 }
 
 const unleasedRun: JobRun = {
-  isRetry: true,
   cursor: null,
   checkpoint: async (_cursor, batch) => void (await batch?.commit()),
 };

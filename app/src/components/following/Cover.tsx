@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { brass, colors, space } from '../../theme';
-import { BrassButton } from '../Logo';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { colors, space } from '../../theme';
 import { Photo } from '../Photo';
 
 interface Props {
@@ -18,13 +18,29 @@ export function Cover({ mediaKey, rounded, buttonSize, style, children }: Props)
   return (
     <Photo mediaKey={mediaKey} rounded={rounded} style={[styles.cloth, style]}>
       {!mediaKey && (
-        <View style={[styles.placket, { paddingHorizontal: buttonSize * 0.6 }]}>
-          <BrassButton size={buttonSize} />
-          <BrassButton size={buttonSize} />
+        <View style={[styles.placket, { paddingHorizontal: buttonSize / 2 }]}>
+          <ShirtButton size={buttonSize} />
+          <ShirtButton size={buttonSize} />
         </View>
       )}
       {children}
     </Photo>
+  );
+}
+
+/** Pale, because the brass button means "verified". */
+function ShirtButton({ size }: { size: number }) {
+  return (
+    <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
+      <Circle cx={12} cy={12} r={11.5} fill={colors.page} stroke={colors.shadow} />
+      <Circle cx={12} cy={12} r={7.5} fill="none" stroke={colors.line} />
+      <Path
+        d="M9.7 9.7h.01m4.6 0h.01m0 4.6h.01m-4.6 0h.01"
+        stroke={colors.strongLine}
+        strokeWidth={2.4}
+        strokeLinecap="round"
+      />
+    </Svg>
   );
 }
 
@@ -34,10 +50,10 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: -space.xs,
     bottom: -space.xs,
-    right: '14%',
+    right: '18%',
     justifyContent: 'space-evenly',
     borderWidth: 1,
     borderStyle: 'dashed',
-    borderColor: brass.shade,
+    borderColor: colors.strongLine,
   },
 });

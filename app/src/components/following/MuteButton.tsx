@@ -41,7 +41,7 @@ export function MuteButton({ influencer: { id, nickname }, variant }: Props) {
       icon={isMuted ? BellOff : BellRing}
       label={t(isMuted ? 'unmute' : 'mute', { name: nickname })}
       variant={variant}
-      color={isMuted ? colors.textMuted : colors.text}
+      color={isMuted ? colors.strongLine : colors.textSoft}
       disabled={!isOnline || !follow}
       onPress={toggle.run}
     />

@@ -18,6 +18,8 @@ interface Props<Typed extends FieldValues, Option extends string> extends Choice
 > {
   /** With it, the options are rows that each have a line of explanation, in place of chips. */
   captionOf?: (option: Option) => string;
+  /** A first chip, such as "All", that stands for null. */
+  noneLabel?: string;
 }
 
 /** One of a few. Tapping the chosen chip of an optional field clears it to null. */
@@ -27,6 +29,7 @@ export function ChoiceField<Typed extends FieldValues, Option extends string>({
   options,
   labelOf,
   captionOf,
+  noneLabel,
   disabled,
   ...labelled
 }: Props<Typed, Option>) {
@@ -51,6 +54,15 @@ export function ChoiceField<Typed extends FieldValues, Option extends string>({
           ))
         ) : (
           <ChipRow wrap>
+            {noneLabel ? (
+              <Chip
+                role="radio"
+                label={noneLabel}
+                selected={!value}
+                disabled={disabled}
+                onPress={() => onChange(null)}
+              />
+            ) : null}
             {options.map((option) => (
               <Chip
                 key={option}

@@ -17,12 +17,14 @@ interface Props extends Labelled {
   error?: string;
   /** At the label's right, such as a count. */
   aside?: ReactNode;
+  /** Under the error or hint. */
+  below?: ReactNode;
   ref?: Ref<View>;
   children: ReactNode;
 }
 
 /** A control with its label above, and its error or hint below. */
-export function Field({ label, hint, optional, error, aside, style, ref, children }: Props) {
+export function Field({ label, hint, optional, error, aside, below, style, ref, children }: Props) {
   const t = useText(formText);
   useAnnouncement(error && `${label}. ${error}`);
   return (
@@ -45,6 +47,7 @@ export function Field({ label, hint, optional, error, aside, style, ref, childre
           {hint}
         </Text>
       ) : null}
+      {below}
     </View>
   );
 }

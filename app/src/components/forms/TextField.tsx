@@ -36,6 +36,20 @@ export function TextField<Typed extends FieldValues>({
     <Field
       ref={frameRef}
       {...{ label, hint, optional, style, error }}
+      below={
+        suggestions.length > 0 && (
+          <ChipRow>
+            {suggestions.map((suggestion) => (
+              <Chip
+                key={suggestion}
+                label={suggestion}
+                selected={suggestion === text}
+                onPress={() => onChange(suggestion)}
+              />
+            ))}
+          </ChipRow>
+        )
+      }
       aside={countTo !== undefined && text !== '' && <Count text={text} max={countTo} />}
     >
       <Input
@@ -54,18 +68,6 @@ export function TextField<Typed extends FieldValues>({
           input.onBlur?.(event);
         }}
       />
-      {suggestions.length > 0 && (
-        <ChipRow>
-          {suggestions.map((suggestion) => (
-            <Chip
-              key={suggestion}
-              label={suggestion}
-              selected={suggestion === text}
-              onPress={() => onChange(suggestion)}
-            />
-          ))}
-        </ChipRow>
-      )}
     </Field>
   );
 }

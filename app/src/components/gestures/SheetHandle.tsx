@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { createContext, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonText, useText } from '../../i18n';
-import { colors, radius, space } from '../../theme';
+import { colors, radius, space, useIsWide } from '../../theme';
 import { IconButton } from '../IconButton';
 import type { SheetProps } from '../Sheet';
 import { Text } from '../Text';
@@ -14,10 +14,11 @@ export const SheetHandleContext = createContext<Pick<SheetProps, 'title' | 'onCl
 export function SheetHandle() {
   const t = useText(commonText);
   const sheet = use(SheetHandleContext);
+  const isWide = useIsWide();
   if (!sheet) return null;
   return (
     <View style={styles.handle}>
-      <View style={styles.grip} />
+      {!isWide && <View style={styles.grip} />}
       <View style={styles.row}>
         <Text variant="heading" heading={2} style={styles.title}>
           {sheet.title}
@@ -29,12 +30,7 @@ export function SheetHandle() {
 }
 
 const styles = StyleSheet.create({
-  handle: {
-    paddingTop: space.sm,
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-    backgroundColor: colors.card,
-  },
+  handle: { paddingTop: space.sm },
   grip: {
     alignSelf: 'center',
     width: 36,

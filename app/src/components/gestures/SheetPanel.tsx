@@ -9,29 +9,83 @@ import {
 } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, motion, space } from '../../theme';
+import { colors, motion, radius, space, useIsWide } from '../../theme';
 import { Scroller } from '../Scroller';
 import type { SheetProps } from '../Sheet';
 import { Overlay } from './Overlay';
 import { SheetHandle, SheetHandleContext } from './SheetHandle';
 
-const MAX_WIDTH = 560;
+const MAX_WIDTH = 520;
 /** The handle with a two-line title, and a strip of the screen behind. */
 const HEADROOM = 112;
 const SLIDE = { duration: motion.normal };
 
 export function SheetPanel({ title, onClose, footer, dismissible = true, children }: SheetProps) {
+  const Frame = useIsWide() ? Centred : Rising;
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <SheetHandleContext value={{ title, onClose }}>
+        <Frame onClose={onClose} dismissible={dismissible}>
+          <Body footer={footer}>{children}</Body>
+        </Frame>
+      </SheetHandleContext>
+    </Overlay>
+  );
+}
+
+function Body({ footer, children }: Pick<SheetProps, 'footer' | 'children'>) {
+  const [height, setHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const scrolls = contentHeight > height + 1;
+  return (
+    <>
+      <Scroller
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, full) => setContentHeight(full)}
+        contentContainerStyle={styles.body}
+      >
+        {children}
+      </Scroller>
+      {footer ? <View style={[styles.footer, scrolls && styles.ruled]}>{footer}</View> : null}
+    </>
+  );
+}
+
+type FrameProps = Pick<SheetProps, 'onClose' | 'dismissible' | 'children'>;
+
+/** Screen readers and keyboards have the Close button instead. */
+const Outside = ({ onPress }: { onPress: () => void }) => (
+  <Pressable
+    accessible={false}
+    tabIndex={-1}
+    onPress={onPress}
+    style={[StyleSheet.absoluteFill, styles.outside]}
+  />
+);
+
+function Centred({ onClose, dismissible, children }: FrameProps) {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.middle}>
+      <Outside onPress={() => dismissible && onClose()} />
+      <View style={styles.dialog}>
+        <SheetHandle />
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+function Rising({ onClose, dismissible, children }: FrameProps) {
   const sheet = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
   const [room, setRoom] = useState(useWindowDimensions().height);
   const index = useSharedValue(-1);
   const fade = useAnimatedStyle(() => ({ opacity: index.get() + 1 }));
-  const slideAway = () => dismissible && sheet.current?.close();
 
   return (
-    <Overlay label={title} onClose={onClose}>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fade]}>
-        <Pressable accessible={false} tabIndex={-1} onPress={slideAway} style={styles.outside} />
+    <>
+      <Animated.View style={[StyleSheet.absoluteFill, fade]}>
+        <Outside onPress={() => dismissible && sheet.current?.close()} />
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
@@ -42,43 +96,50 @@ export function SheetPanel({ title, onClose, footer, dismissible = true, childre
           onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
           style={styles.column}
         >
-          <SheetHandleContext value={{ title, onClose }}>
-            <BottomSheet
-              ref={sheet}
-              accessible={false}
-              accessibilityRole={null}
-              accessibilityLabel={null}
-              animatedIndex={index}
-              animationConfigs={SLIDE}
-              backgroundComponent={null}
-              handleComponent={SheetHandle}
-              enableContentPanningGesture={false}
-              enableOverDrag={false}
-              enablePanDownToClose={dismissible}
-              onClose={onClose}
-            >
-              <BottomSheetView>
-                <View
-                  style={[
-                    styles.panel,
-                    { maxHeight: room - insets.top - HEADROOM, paddingBottom: insets.bottom },
-                  ]}
-                >
-                  <Scroller contentContainerStyle={styles.body}>{children}</Scroller>
-                  {footer ? <View style={styles.footer}>{footer}</View> : null}
-                </View>
-              </BottomSheetView>
-            </BottomSheet>
-          </SheetHandleContext>
+          <BottomSheet
+            ref={sheet}
+            // Otherwise it is clipped by a box that a browser scrolls when the focus comes early.
+            detached
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            animatedIndex={index}
+            animationConfigs={SLIDE}
+            backgroundComponent={null}
+            handleComponent={SheetHandle}
+            enableContentPanningGesture={false}
+            enableOverDrag={false}
+            enablePanDownToClose={dismissible}
+            onClose={onClose}
+            style={styles.sheet}
+          >
+            <BottomSheetView>
+              <View
+                style={[
+                  styles.panel,
+                  { maxHeight: room - insets.top - HEADROOM, paddingBottom: insets.bottom },
+                ]}
+              >
+                {children}
+              </View>
+            </BottomSheetView>
+          </BottomSheet>
         </View>
       </KeyboardAvoidingView>
-    </Overlay>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: { backgroundColor: colors.scrim },
-  outside: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
+  outside: { backgroundColor: colors.scrim, outlineWidth: 0, outlineStyle: 'solid' },
+  middle: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  dialog: {
+    width: MAX_WIDTH,
+    maxHeight: '86%',
+    padding: space.xs,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
   column: {
     flex: 1,
     alignSelf: 'center',
@@ -86,17 +147,24 @@ const styles = StyleSheet.create({
     maxWidth: MAX_WIDTH,
     pointerEvents: 'box-none',
   },
+  sheet: {
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    backgroundColor: colors.card,
+  },
   panel: { backgroundColor: colors.card },
   body: {
     gap: space.lg,
     paddingHorizontal: space.gutter,
     paddingTop: space.xs,
-    paddingBottom: space.gutter,
+    paddingBottom: space.lg,
   },
   footer: {
     gap: space.sm,
     paddingHorizontal: space.gutter,
-    paddingTop: space.sm,
-    paddingBottom: space.md,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.card,
   },
+  ruled: { borderColor: colors.line },
 });

@@ -1,19 +1,15 @@
 import type { Item } from '@danchu/domain';
-import Bell from 'lucide-react-native/icons/bell';
-import { call, useAction, useOnline, useRead } from '../../api';
+import { useRead } from '../../api';
 import { itemById } from '../../api/queries/items';
-import { holdWatchOf } from '../../api/queries/markets';
 import { useText } from '../../i18n';
 import { marketCardText } from '../../i18n/text/marketCards';
-import { useMyId } from '../../session';
 import { useGo } from '../../shell/go';
 import { Button } from '../Button';
-import { ErrorMessage } from '../ErrorMessage';
 import { ItemRow } from '../items/ItemRow';
 import { Sheet } from '../Sheet';
-import { StatusMessage } from '../StatusMessage';
 import { Text } from '../Text';
 import { RestOfWardrobe } from './RestOfWardrobe';
+import { WatchHold } from './WatchHold';
 
 interface Props {
   /** The item as it was when Buy was tapped. Null closes the sheet. */
@@ -58,26 +54,5 @@ function MissedItem({ missed, onClose }: { missed: Item; onClose: () => void }) 
       <ItemRow listing={missed} />
       <RestOfWardrobe missed={missed} onOpen={onClose} />
     </Sheet>
-  );
-}
-
-function WatchHold({ itemId }: { itemId: string }) {
-  const t = useText(marketCardText);
-  const myId = useMyId();
-  const isOnline = useOnline();
-  const stored = useRead(myId ? holdWatchOf(myId, itemId) : null, { live: true });
-  const watch = useAction(() => call('wardrobes', 'watchHold', { itemId }));
-  if (stored.data) return <StatusMessage tone="success" message={t('watching')} />;
-  return (
-    <>
-      <ErrorMessage error={watch.error} />
-      <Button
-        icon={Bell}
-        label={t('watch')}
-        busy={watch.isPending}
-        disabled={!isOnline}
-        onPress={watch.run}
-      />
-    </>
   );
 }

@@ -31,7 +31,7 @@ export function PhotoField<Typed extends FieldValues>({
   const t = useText(photoText);
   const { value, onChange, frameRef, error } = useField({ control, name });
   const keys = useMemo((): string[] => (value ? [value] : []), [value]);
-  const list = usePhotoList({ keys, max: 1, onChange: ([key = null]) => onChange(key) });
+  const list = usePhotoList({ control, keys, max: 1, onChange: ([key = null]) => onChange(key) });
   const [photo] = list.photos;
 
   return (

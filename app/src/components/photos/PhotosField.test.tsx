@@ -35,11 +35,13 @@ function openForm() {
   const upload = ({ uri }: { uri: string }) =>
     new Promise<string>((finish) => finishers.set(uri, finish));
   const onSubmit = jest.fn();
+  const remove = jest.fn(async () => undefined);
   renderScreen(<Form onSubmit={onSubmit} />, {
-    services: { media: { upload, urlFor: String, remove: jest.fn() } },
+    services: { media: { upload, urlFor: String, remove } },
   });
   return {
     onSubmit,
+    remove,
     finishUpload: (uri: string) => act(async () => finishers.get(uri)!(`me/${uri}`)),
   };
 }
@@ -78,6 +80,18 @@ test('photos keep their order however their uploads end, and the form waits for 
   await finishUpload('a');
   await press('Send');
   expect(onSubmit.mock.calls).toEqual([[['me/a', 'me/c']]]);
+});
+
+test('a removed photo leaves the store too, unless the form may have saved it', async () => {
+  picker.launchImageLibraryAsync.mockResolvedValue(pictures('a', 'b', 'c'));
+  const { remove, finishUpload } = openForm();
+  await press('Add photos');
+  await press('Remove photo 3');
+  for (const uri of 'abc') await finishUpload(uri);
+  await press('Remove photo 2');
+  await press('Send');
+  await press('Remove photo 1');
+  expect(remove.mock.calls).toEqual([['me/c'], ['me/b']]);
 });
 
 test('a photo taken while Android restarted the app is added when the form opens', async () => {

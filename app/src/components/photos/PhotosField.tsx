@@ -43,7 +43,7 @@ export function PhotosField<Typed extends FieldValues>({
   const t = useText(photoText);
   const isWide = useIsWide();
   const { value, onChange, frameRef, error } = useField({ control, name });
-  const list = usePhotoList({ keys: value ?? NONE, onChange, max });
+  const list = usePhotoList({ control, keys: value ?? NONE, onChange, max });
   const [openKey, setOpenKey] = useState<string | null>(null);
   const isEmpty = list.photos.length === 0;
 
@@ -55,7 +55,7 @@ export function PhotosField<Typed extends FieldValues>({
       aside={<Text variant="caption" tone="muted">{`${list.photos.length}/${max}`}</Text>}
     >
       <View role="group" aria-label={labelled.label} style={isEmpty ? styles.empty : styles.filled}>
-        <View style={styles.grid}>
+        <View style={!isEmpty && styles.grid}>
           {list.photos.map((photo, index) => {
             const position = index + 1;
             const tag = tagOf?.(photo.key);

@@ -4,7 +4,10 @@ import type { Picture } from './encodePhoto';
 export type PhotoSource = 'camera' | 'library';
 
 /** The pictures chosen, which in a browser may be more than `room`. */
-export async function pickPhotos(source: PhotoSource, room: number): Promise<Picture[] | 'denied'> {
+export async function pickPhotos(
+  source: PhotoSource,
+  { room, max }: { room: number; max: number },
+): Promise<Picture[] | 'denied'> {
   const { granted } = await (source === 'camera'
     ? ImagePicker.requestCameraPermissionsAsync()
     : ImagePicker.requestMediaLibraryPermissionsAsync());
@@ -13,7 +16,7 @@ export async function pickPhotos(source: PhotoSource, room: number): Promise<Pic
   const { assets } = await (source === 'camera'
     ? ImagePicker.launchCameraAsync()
     : ImagePicker.launchImageLibraryAsync({
-        allowsMultipleSelection: room > 1,
+        allowsMultipleSelection: max > 1,
         selectionLimit: room,
         orderedSelection: true,
       }));

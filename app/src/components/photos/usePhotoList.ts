@@ -1,9 +1,11 @@
 import { Refusal } from '@danchu/domain';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import type { Control, FieldValues } from 'react-hook-form';
 import { useServices } from '../../integrations/services';
 import { encodePhoto, type EncodedPhoto, type Picture } from './encodePhoto';
 import { pickPhotos, recoverPhotos, type PhotoSource } from './pickPhotos';
 import { isPending, localCopyOf, newPendingKey, uploadPhoto } from './uploads';
+import { useUnsavedUploads } from './useUnsavedUploads';
 
 export interface ListedPhoto {
   key: string;
@@ -15,7 +17,8 @@ export interface ListedPhoto {
 /** Why the last picture was not added. */
 type Problem = Refusal | 'notAPicture' | 'cameraUnavailable' | `${PhotoSource}Denied`;
 
-interface Options {
+interface Options<Typed extends FieldValues> {
+  control: Control<Typed>;
   keys: string[];
   onChange: (keys: string[]) => void;
   /** With 1, a new photo takes the old one's place. */
@@ -23,8 +26,14 @@ interface Options {
 }
 
 /** Picks, encodes and uploads the photos behind a list of media keys. */
-export function usePhotoList({ keys, onChange, max }: Options) {
+export function usePhotoList<Typed extends FieldValues>({
+  control,
+  keys,
+  onChange,
+  max,
+}: Options<Typed>) {
   const { media } = useServices();
+  const unsaved = useUnsavedUploads(control);
   const [uploads, setUploads] = useState<Record<string, ListedPhoto>>({});
   const [problem, setProblem] = useState<Problem | null>(null);
 
@@ -37,10 +46,11 @@ export function usePhotoList({ keys, onChange, max }: Options) {
   function change(next: string[]) {
     latest.current = next;
     onChange(next);
+    unsaved.deleteAllBut(next);
   }
 
   function replace(key: string, ...replacements: string[]) {
-    if (!latest.current.includes(key)) return;
+    if (!latest.current.includes(key)) return unsaved.deleteAllBut(latest.current);
     change(latest.current.flatMap((listed) => (listed === key ? replacements : listed)));
   }
 
@@ -50,10 +60,11 @@ export function usePhotoList({ keys, onChange, max }: Options) {
       setUploads((all) => ({ ...all, [key]: { key, file, ...state } }));
     report({ progress: 0 });
     try {
-      replace(
-        key,
-        await uploadPhoto(media, file, { onProgress: (progress) => report({ progress }) }),
-      );
+      const storedKey = await uploadPhoto(media, file, {
+        onProgress: (progress) => report({ progress }),
+      });
+      unsaved.add(storedKey);
+      replace(key, storedKey);
     } catch {
       report({ failed: true });
     }
@@ -85,7 +96,7 @@ export function usePhotoList({ keys, onChange, max }: Options) {
     if (room <= 0) return setProblem(new Refusal('too_many_photos', { max }));
     setProblem(null);
     try {
-      const picked = await pickPhotos(source, room);
+      const picked = await pickPhotos(source, { room, max });
       if (picked === 'denied') setProblem(`${source}Denied`);
       else await add(picked);
     } catch {

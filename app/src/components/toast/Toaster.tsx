@@ -14,7 +14,7 @@ import { useAnnouncement } from '../useAnnouncement';
 
 const ICONS = { success: CircleCheck, danger: CircleAlert, info: Bell };
 /** Under the header, where it hides neither Back nor a screen's main button. */
-const TOP_OFFSET = 60;
+const TOP_OFFSET = 68;
 
 function ToastView({ title, message, tone = 'info', onPress }: ToastContent) {
   const Icon = ICONS[tone];

@@ -45,8 +45,7 @@ export const followingText = defineText({
     findInfluencers: 'Find influencers',
     new: 'New',
     emptyTitle: 'You don’t follow anyone yet',
-    emptyBody:
-      'Follow people whose taste you share, and their new pieces and flea markets gather here.',
+    emptyBody: 'Follow people whose taste you share to see their new pieces and flea markets.',
     newCount: '%{figure} new',
     lastListed: 'Updated %{ago}',
     nothingListed: 'Nothing listed yet',

@@ -10,7 +10,7 @@ export const itemText = defineText({
     condition: '상태',
     category: '카테고리',
     description: '상품 설명',
-    story: '이 옷의 이야기',
+    story: '담긴 이야기',
     buy: '구매하기',
     continuePayment: '이어서 결제하기',
     viewOrder: '주문 보기',

@@ -12,7 +12,7 @@ export const sellText = defineText({
     draftRestored: '작성하던 내용을 불러왔어요.',
 
     photos: '사진',
-    noPhotosHint: '첫 번째 사진이 대표 사진이 돼요. 밝은 곳에서 전체가 보이게 찍어 주세요.',
+    noPhotosHint: '첫 사진이 대표 사진이에요. 전체가 잘 보이게 찍어 주세요.',
     photosHint: '사진을 누르면 순서를 바꾸거나 어떤 사진인지 표시할 수 있어요.',
     markQuestion: '어떤 사진인가요?',
     suggestedShots: '구매자가 찾아보는 사진이에요',
@@ -82,7 +82,7 @@ export const sellText = defineText({
     draftRestored: 'Your draft is as you left it.',
 
     photos: 'Photos',
-    noPhotosHint: 'The first photo is the cover. Show the whole piece in good light.',
+    noPhotosHint: 'The first photo is the cover. Show the whole piece.',
     photosHint: 'Tap a photo to move it, or to mark what it shows.',
     markQuestion: 'What does it show?',
     suggestedShots: 'Shots that buyers look for',
@@ -106,7 +106,7 @@ export const sellText = defineText({
     description: 'Description',
     descriptionExample: 'Fabric, fit, how often it was worn, and where any flaw is.',
 
-    pricing: 'Price',
+    pricing: 'Price and shipping',
     fixedPrice: 'It sells at your price. There are no offers.',
     price: 'Price',
     shippingFee: 'Shipping fee',

@@ -36,5 +36,5 @@ export function InfluencerRow({ influencer, action, children }: Props) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   person: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1 },
+  words: { flex: 1, marginRight: space.xs },
 });

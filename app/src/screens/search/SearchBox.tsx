@@ -1,13 +1,13 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { Input } from '../../components/forms/Input';
 import { IconButton } from '../../components/IconButton';
 import { useText } from '../../i18n';
 import { searchText } from '../../i18n/text/search';
 import { useIsFocused } from '../../shell/screenContext';
-import { colors } from '../../theme';
+import { colors, space } from '../../theme';
 
 const TYPING_PAUSE = 400;
 
@@ -40,24 +40,28 @@ export function SearchBox({ text, onChange, onSubmit }: Props) {
   };
 
   return (
-    <Input
-      ref={input}
-      role="searchbox"
-      label={t('title')}
-      placeholder={t('placeholder')}
-      icon={Search}
-      value={typed}
-      onChangeText={setDraft}
-      onSubmitEditing={() => onSubmit(typed)}
-      enterKeyHint="search"
-      autoCapitalize="none"
-      autoComplete="off"
-      autoCorrect={false}
-      trailing={
-        typed !== '' && (
-          <IconButton icon={X} label={t('clearText')} color={colors.textMuted} onPress={clear} />
-        )
-      }
-    />
+    <View style={styles.box}>
+      <Input
+        ref={input}
+        role="searchbox"
+        label={t('title')}
+        placeholder={t('placeholder')}
+        icon={Search}
+        value={typed}
+        onChangeText={setDraft}
+        onSubmitEditing={() => onSubmit(typed)}
+        enterKeyHint="search"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        trailing={
+          typed !== '' && (
+            <IconButton icon={X} label={t('clearText')} color={colors.textMuted} onPress={clear} />
+          )
+        }
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ box: { paddingTop: space.sm } });

@@ -1,4 +1,4 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Handshake from 'lucide-react-native/icons/handshake';
 import { memo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../api';
@@ -99,12 +99,7 @@ export const DraftForm = memo(function DraftForm({
     >
       {note ?? (isRestored && <StatusMessage message={t('draftRestored')} />)}
       <ListingFields control={form.control} />
-      <StatusMessage
-        tone="amber"
-        icon={ShieldCheck}
-        title={t('pledgeTitle')}
-        message={t('pledge')}
-      />
+      <StatusMessage tone="amber" icon={Handshake} title={t('pledgeTitle')} message={t('pledge')} />
     </Screen>
   );
 });

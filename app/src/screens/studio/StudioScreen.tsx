@@ -10,6 +10,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
+import { SuspensionNotice } from '../../components/trust/SuspensionNotice';
 import { useText } from '../../i18n';
 import { studioText } from '../../i18n/text/studio';
 import { useMember } from '../../session';
@@ -47,6 +48,7 @@ export function StudioScreen() {
         renderItem={renderRow}
         header={
           <>
+            <SuspensionNotice />
             <ParcelsDue sellerId={user.id} />
             <Followers influencer={user} />
             <SegmentedTabs

@@ -7,6 +7,7 @@ import { groupDeliveryJob, type GroupNews } from './groupDelivery';
 import { newNotification } from './notify';
 
 const READERS_PER_BATCH = 490;
+const BATCHES_PER_QUERY = 5;
 /** Well inside a function's time limit. The next sweep carries on from the cursor. */
 const TURN = 3 * MINUTE;
 
@@ -19,6 +20,23 @@ interface Broadcast<Row> {
   news: News;
   /** Names the occasion. No one hears of one type of news about one subject twice. */
   subject: string;
+}
+
+async function* readersAfter<Row>(
+  { db }: Context,
+  { audience, readerField, exceptUserId }: Broadcast<Row>,
+  cursor: string | null,
+) {
+  const all = audience.orderBy(FieldPath.documentId()).select(readerField);
+  const rest = cursor ? all.startAfter(cursor) : all;
+  for await (const page of db.pages(rest, READERS_PER_BATCH * BATCHES_PER_QUERY)) {
+    for (let start = 0; start < page.length; start += READERS_PER_BATCH) {
+      const rows = page.slice(start, start + READERS_PER_BATCH);
+      const readers = new Set(rows.map((row): string => row.get(readerField)));
+      const userIds = [...readers].filter((userId) => userId !== exceptUserId);
+      yield { userIds, lastId: rows.at(-1)?.id ?? '' };
+    }
+  }
 }
 
 function batchFor({ db, clock }: Context, group: GroupNews): WriteBatch {
@@ -71,15 +89,10 @@ export function defineFanOut<Payload extends object, Row>(
     async run(ctx, payload, { cursor, checkpoint }) {
       const broadcast = await plan(ctx, payload);
       if (!broadcast) return;
-      const { audience, readerField, exceptUserId, news, subject } = broadcast;
+      const { news, subject } = broadcast;
       const turnEndsAt = after(ctx.clock.now(), TURN);
-      const rows = audience.orderBy(FieldPath.documentId()).select(readerField);
-      const rest = cursor ? rows.startAfter(cursor) : rows;
 
-      for await (const page of ctx.db.pages(rest, READERS_PER_BATCH)) {
-        const readers = new Set(page.map((row): string => row.get(readerField)));
-        const userIds = [...readers].filter((userId) => userId !== exceptUserId);
-        const lastId = page.at(-1)?.id ?? '';
+      for await (const { userIds, lastId } of readersAfter(ctx, broadcast, cursor)) {
         await tellOnce(ctx, { userIds, news, subject }, (batch) => checkpoint(lastId, batch));
         if (ctx.clock.now() >= turnEndsAt) return { againAt: ctx.clock.now() };
       }
