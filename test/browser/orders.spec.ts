@@ -73,6 +73,7 @@ test('check 8: Auto-confirm', { tag: '@alone' }, async ({ shop, open }) => {
   const page = await open(`/orders/${orderId}`, { as: seller });
   await expect(shown(page, /^Confirms itself in [67] days/)).toBeVisible();
   await shop.deliverParcel(parcel);
+  await shop.settle();
   await expect(heading(page, 'The parcel has arrived')).toBeVisible();
 
   await shop.passTo((await shop.get('orders', orderId)).autoConfirmAt);

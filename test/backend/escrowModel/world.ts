@@ -24,6 +24,8 @@ export async function openWorld() {
     if (planned.delete(`${side} ${call}`)) {
       isDead = true;
       world.crashes.add(`${side} ${call}`);
+      // The gateway's idempotency key can expire before another worker takes over the job.
+      shop.gateway.faults.add('key_forgotten');
     }
     if (isDead) throw new Crash('The server crashed');
   }
