@@ -1,11 +1,16 @@
 // The emulator enforces no index, so this holds the queries that the tests ran against the declared ones.
-import { indexes } from '../../firestore.indexes.json';
-import { missingIndexes } from '../support/indexes';
+import { fieldOverrides, indexes } from '../../firestore.indexes.json';
+import { findRequiredExemptFields, missingIndexes } from '../support/indexes';
 import { readIndexUsage } from '../support/indexUsage';
 
 async function main() {
   const queries = await readIndexUsage();
   if (queries.length === 0) throw new Error('Run the backend or browser tests first.');
+
+  const requiredFields = findRequiredExemptFields(queries, fieldOverrides);
+  if (requiredFields.length > 0) {
+    throw new Error(`fieldOverrides exempts queried fields: ${requiredFields.join(', ')}`);
+  }
 
   const missing = missingIndexes(queries, indexes);
   if (missing.length === 0) return console.log('Every query that ran has its index.');

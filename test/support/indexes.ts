@@ -16,7 +16,7 @@ export interface Index {
  * a range of. A field that is not named here counts as sorted, which at worst costs an index.
  */
 const MATCHED_ONLY =
-  /(Id|Key)$|^search\.|^(active|awaitsAccount|category|condition|featured|hasCompletedOrder|joinedAfter|kind|lane|listed|muted|read|role|state|topic|type|waitsOn|wasPaid|won)$/;
+  /(Id|Key)$|^search\.|^(active|awaitsAccount|category|condition|featured|hasCompletedOrder|joinedAfter|kind|lane|listed|muted|read|role|socialHandle|state|topic|type|waitsOn|wasPaid|won)$/;
 
 const keyOf = (...fields: Field[]) =>
   fields.map(({ fieldPath, order, arrayConfig }) => `${fieldPath} ${order ?? arrayConfig}`).join();
@@ -63,4 +63,22 @@ export function missingIndexes(queries: Index[], declared: Index[]): Index[] {
     if (lacking) missing.push(lacking);
   }
   return missing.sort((a, b) => a.collectionGroup.localeCompare(b.collectionGroup));
+}
+
+/** The exempted fields whose single-field index a query needs, as `collection.field`. */
+export function findRequiredExemptFields(
+  queries: Index[],
+  exemptions: { collectionGroup: string; fieldPath: string }[],
+): string[] {
+  const requiredPaths = queries.flatMap((query) => {
+    const { matched, sorted } = partsOf(query);
+    const fields = [...matched, ...sorted];
+    const usesSingleFieldIndexes = sorted.length === 0 || fields.length === 1;
+    if (!usesSingleFieldIndexes) return [];
+    return fields.map(({ fieldPath }) => `${query.collectionGroup}.${fieldPath}`);
+  });
+  // An exemption on a map also covers its subfields.
+  return exemptions
+    .map(({ collectionGroup, fieldPath }) => `${collectionGroup}.${fieldPath}`)
+    .filter((exemptPath) => requiredPaths.some((path) => `${path}.`.startsWith(`${exemptPath}.`)));
 }

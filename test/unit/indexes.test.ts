@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { missingIndexes } from '../support/indexes';
+import { findRequiredExemptFields, missingIndexes } from '../support/indexes';
 
 /** `-price` is descending, and `tags[]` is array-contains. */
 const index = (fields: string) => ({
@@ -25,4 +25,13 @@ test.each([
   ['two sorts need one', '-listedAt -price', ['listed -listedAt -price'], ['-listedAt -price']],
 ])('%s', (_title, query, declared, missing) => {
   expect(missingIndexes([index(query)], declared.map(index))).toEqual(missing.map(index));
+});
+
+test.each([
+  ['a sort alone needs its single-field index', '-listedAt', 'listedAt', ['items.listedAt']],
+  ['an exemption on a map covers its subfields', 'search.brand state', 'search', ['items.search']],
+  ['a composite index needs no single-field index', 'listed -listedAt', 'listedAt', []],
+])('%s', (_title, query, fieldPath, expected) => {
+  const exemptions = [{ collectionGroup: 'items', fieldPath }];
+  expect(findRequiredExemptFields([index(query)], exemptions)).toEqual(expected);
 });
