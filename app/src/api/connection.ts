@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import { send } from './call';
 import { onCheckRequest } from './checkRequests';
 import { awaitServerTime, serverNow, setServerTime } from './clock';
-import { firebase } from './firebase';
+import { loadFirebase } from './firebase';
 import { queryClient } from './queryClient';
 
 const FIRST_RETRY = SECOND;
@@ -32,7 +32,8 @@ export function watchConnection(): () => void {
       const answer = (await send('account', 'serverTime', {})) as Result<'account', 'serverTime'>;
       setServerTime(answer.readAt);
       checkedAt = performance.now();
-      if (!onlineManager.isOnline()) await (await firebase().database()).reconnect();
+      const { database } = await loadFirebase();
+      if (!onlineManager.isOnline()) await database.reconnect();
       onlineManager.setOnline(hasNetwork);
       wait = FIRST_RETRY;
     } catch {

@@ -5,7 +5,7 @@ import { createLivePages } from './livePages';
 import { queryClient } from './queryClient';
 
 let mockDatabase: FakeDatabase;
-jest.mock('./firebase', () => ({ firebase: () => ({ database: async () => mockDatabase }) }));
+jest.mock('./firebase', () => ({ loadFirebase: async () => ({ database: mockDatabase }) }));
 
 afterEach(() => queryClient.clear());
 

@@ -2,7 +2,7 @@ import { send } from './call';
 import { requestCheck } from './checkRequests';
 import type { AnswerTo, Description, Listenable, Row } from './descriptions';
 import { Failure } from './failure';
-import { firebase } from './firebase';
+import { loadFirebase } from './firebase';
 import { requireOnline } from './online';
 import { shareRows } from './queryClient';
 
@@ -15,7 +15,8 @@ async function ask(description: Description): Promise<unknown> {
   if (description.kind === 'call')
     return send(description.area, description.action, description.fields);
   try {
-    return await (await firebase().database()).fetch(description);
+    const { database } = await loadFirebase();
+    return await database.fetch(description);
   } catch (error) {
     if (error instanceof Failure) requestCheck('silence');
     throw error;
@@ -39,9 +40,8 @@ export function listen<D extends Listenable>(
 ): () => void {
   let isStopped = false;
   let stop: (() => void) | undefined;
-  firebase()
-    .database()
-    .then((database) => {
+  loadFirebase()
+    .then(({ database }) => {
       if (isStopped) return;
       stop = database.listen(description, {
         onAnswer: (answer) => onAnswer(shared(description, answer)),

@@ -19,7 +19,7 @@ import {
 } from '.';
 
 let mockDatabase: FakeDatabase;
-jest.mock('./firebase', () => ({ firebase: () => ({ database: async () => mockDatabase }) }));
+jest.mock('./firebase', () => ({ loadFirebase: async () => ({ database: mockDatabase }) }));
 
 const [coat, bag, hat] = ['coat', 'bag', 'hat'].map((id, price) => ({ id, price }));
 const cheapest = queryOf('items', { orderBy: [['price', 'asc']], limit: 2 });

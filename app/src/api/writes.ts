@@ -1,5 +1,5 @@
 import type { CollectionName, Collections } from '@danchu/domain';
-import { firebase } from './firebase';
+import { loadFirebase } from './firebase';
 import { requireOnline } from './online';
 
 export type Write = { collection: CollectionName; id: string } & (
@@ -27,5 +27,6 @@ export const deleting = (collection: CollectionName, id: string): Write => ({
 /** Writes an owner's own plain fields, all or none. Offline it fails, and nothing is queued. */
 export async function commit(...writes: Write[]): Promise<void> {
   requireOnline();
-  await (await firebase().database()).commit(writes);
+  const { database } = await loadFirebase();
+  await database.commit(writes);
 }

@@ -1,9 +1,8 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
-import { Failure } from '../api/failure';
 import { useIsFocused } from '../shell/screenContext';
 import { lateModule } from './lateModule';
-import { showError } from './toast';
+import { useLateModule } from './useLateModule';
 
 const gestures = lateModule(() => import('./gestures'));
 
@@ -11,17 +10,11 @@ export const loadGestures = gestures.load;
 
 /** The overlays that need Reanimated and gestures, once one is open and their code has arrived. */
 export function useGestureParts(open: boolean, onClose: () => void) {
-  const parts = gestures.useModule();
+  const parts = useLateModule(gestures, open, onClose);
   const isFocused = useIsFocused();
-  const giveUp = useEffectEvent((cause: unknown) => {
-    showError(new Failure('unreachable', cause));
-    onClose();
-  });
 
   useEffect(() => {
-    if (!open) return;
-    Keyboard.dismiss();
-    loadGestures().catch((cause) => giveUp(cause));
+    if (open) Keyboard.dismiss();
   }, [open]);
 
   return open && isFocused ? parts : undefined;

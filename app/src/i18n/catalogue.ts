@@ -1,5 +1,4 @@
 import { formatWon, type Locale } from '@danchu/domain';
-import { I18n } from 'i18n-js';
 import { useLocale } from './locale';
 
 /** The `count` value picks among a plural's forms. */
@@ -19,7 +18,12 @@ export interface Catalogue<Key extends string> {
 
 export const PLACEHOLDER = /%\{(\w+)\}/g;
 
-const PLURAL_FORMS = ['zero', 'one'];
+function selectPluralForm(phrase: Phrase, count: Values[string] | undefined): string {
+  if (typeof phrase === 'string') return phrase;
+  if (count === 0) return phrase.zero ?? phrase.other;
+  if (count === 1) return phrase.one ?? phrase.other;
+  return phrase.other;
+}
 
 function show(name: string, value: string | number | undefined, locale: Locale): string {
   if (typeof value !== 'number') return value ?? '';
@@ -28,14 +32,13 @@ function show(name: string, value: string | number | undefined, locale: Locale):
 }
 
 function translator<Key extends string>(phrases: Phrases<Key>, locale: Locale): Translate<Key> {
-  // Keys are flat, so a dot in one is no separator.
-  const i18n = new I18n({ [locale]: phrases[locale] }, { locale, defaultSeparator: '/' });
-  i18n.pluralization.register(locale, (_, count) => [PLURAL_FORMS[count] ?? 'other', 'other']);
-  // One pass: the library's own would fill a placeholder that a member typed into a title.
-  i18n.interpolate = (_, phrase, { values }) =>
-    phrase.replace(PLACEHOLDER, (_match, name: string) => show(name, values[name], locale));
+  // A key that is built from a newer server's data may have no phrase, and is then shown as it is.
+  // Replacing in one pass leaves a placeholder that a member typed into a value unfilled.
   return (key, values = {}) =>
-    i18n.t(key, { values, count: typeof values.count === 'number' ? values.count : Infinity });
+    selectPluralForm(phrases[locale][key] ?? key, values.count).replace(
+      PLACEHOLDER,
+      (_match, name: string) => show(name, values[name], locale),
+    );
 }
 
 /** An area's words. English must have exactly the keys that Korean has. */

@@ -12,7 +12,6 @@ export const salesOf = (sellerId: string) =>
     where: [
       ['sellerId', '==', sellerId],
       ['wasPaid', '==', true],
-      ['kind', '==', 'purchase'],
     ],
     ...NEWEST,
   });

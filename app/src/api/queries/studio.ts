@@ -16,7 +16,6 @@ const toShip = (sellerId: string) =>
   [
     ['sellerId', '==', sellerId],
     ['wasPaid', '==', true],
-    ['kind', '==', 'purchase'],
     ['state', '==', 'paid'],
   ] as const;
 

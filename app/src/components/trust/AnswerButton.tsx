@@ -1,26 +1,15 @@
-import { MAX_REVIEW_LENGTH, trustActions } from '@danchu/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { call, refresh } from '../../api';
 import { useText } from '../../i18n';
 import { reviewText } from '../../i18n/text/reviews';
 import { Button } from '../Button';
-import { FormSheet } from '../forms/FormSheet';
-import { TextField } from '../forms/TextField';
-import { useSchemaForm } from '../forms/useSchemaForm';
+import { useDeferredCode } from '../useLateModule';
 
 export function AnswerButton({ reviewId }: { reviewId: string }) {
   const t = useText(reviewText);
   const [isOpen, setIsOpen] = useState(false);
-  const form = useSchemaForm({
-    schema: trustActions.answerReview.input,
-    defaultValues: { reviewId, text: '' },
-    async onSubmit(typed) {
-      await call('wardrobes', 'answerReview', typed);
-      await refresh('reviews');
-      setIsOpen(false);
-    },
-  });
+  const close = () => setIsOpen(false);
+  const deferred = useDeferredCode(isOpen, close);
 
   return (
     <>
@@ -31,22 +20,7 @@ export function AnswerButton({ reviewId }: { reviewId: string }) {
         onPress={() => setIsOpen(true)}
         style={styles.button}
       />
-      <FormSheet
-        open={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={t('answer')}
-        form={form}
-        submitLabel={t('postAnswer')}
-      >
-        <TextField
-          control={form.control}
-          name="text"
-          label={t('answerText')}
-          hint={t('answerHint')}
-          multiline
-          countTo={MAX_REVIEW_LENGTH}
-        />
-      </FormSheet>
+      {deferred && <deferred.AnswerForm reviewId={reviewId} open={isOpen} onClose={close} />}
     </>
   );
 }

@@ -10,26 +10,26 @@ export const accountRoutes: Routes<{
   Settings: {
     path: 'settings',
     access: 'anyone',
-    load: async () => (await import('./SettingsScreen')).SettingsScreen,
+    load: async () => (await import('../../shell/deferredCode')).SettingsScreen,
   },
   Profile: {
     path: 'settings/profile',
     access: 'member',
-    load: async () => (await import('./ProfileScreen')).ProfileScreen,
+    load: async () => (await import('../../shell/deferredCode')).ProfileScreen,
   },
   Addresses: {
     path: 'settings/addresses',
     access: 'member',
-    load: async () => (await import('./AddressesScreen')).AddressesScreen,
+    load: async () => (await import('../../shell/deferredCode')).AddressesScreen,
   },
   NotificationSettings: {
     path: 'settings/notifications',
     access: 'member',
-    load: async () => (await import('./NotificationSettingsScreen')).NotificationSettingsScreen,
+    load: async () => (await import('../../shell/deferredCode')).NotificationSettingsScreen,
   },
   DeleteAccount: {
     path: 'settings/delete',
     access: 'member',
-    load: async () => (await import('./DeleteAccountScreen')).DeleteAccountScreen,
+    load: async () => (await import('../../shell/deferredCode')).DeleteAccountScreen,
   },
 };

@@ -1,12 +1,11 @@
 import type { Routes } from '../../shell/route';
 
-type Screens = typeof import('./screens');
+type Screens = typeof import('../../shell/deferredCode');
 
-/** These screens share one chunk, so that members never download their words. */
 const forOperator = <Name extends keyof Screens>(path: string, name: Name) => ({
   path,
   access: 'operator' as const,
-  load: async (): Promise<Screens[Name]> => (await import('./screens'))[name],
+  load: async (): Promise<Screens[Name]> => (await import('../../shell/deferredCode'))[name],
 });
 
 export const adminRoutes: Routes<{

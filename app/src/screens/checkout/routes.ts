@@ -6,6 +6,6 @@ export const checkoutRoutes: Routes<{
   Checkout: {
     path: 'checkout/:orderId',
     access: 'member',
-    load: async () => (await import('./CheckoutScreen')).CheckoutScreen,
+    load: async () => (await import('../../shell/deferredCode')).CheckoutScreen,
   },
 };

@@ -8,16 +8,16 @@ export const disputesRoutes: Routes<{
   ReportProblem: {
     path: 'orders/:orderId/problem',
     access: 'member',
-    load: async () => (await import('./ReportProblemScreen')).ReportProblemScreen,
+    load: async () => (await import('../../shell/deferredCode')).ReportProblemScreen,
   },
   Dispute: {
     path: 'orders/:orderId/dispute',
     access: 'member',
-    load: async () => (await import('./DisputeScreen')).DisputeScreen,
+    load: async () => (await import('../../shell/deferredCode')).DisputeScreen,
   },
   AdminDisputes: {
     path: 'admin/disputes',
     access: 'operator',
-    load: async () => (await import('./AdminDisputesScreen')).AdminDisputesScreen,
+    load: async () => (await import('../../shell/deferredCode')).AdminDisputesScreen,
   },
 };

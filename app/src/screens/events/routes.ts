@@ -7,11 +7,11 @@ export const eventsRoutes: Routes<{
   Events: {
     path: 'events',
     access: 'anyone',
-    load: async () => (await import('./screens')).EventsScreen,
+    load: async () => (await import('../../shell/deferredCode')).EventsScreen,
   },
   Draw: {
     path: 'events/:drawId',
     access: 'anyone',
-    load: async () => (await import('./screens')).DrawScreen,
+    load: async () => (await import('../../shell/deferredCode')).DrawScreen,
   },
 };

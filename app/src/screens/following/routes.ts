@@ -7,11 +7,11 @@ export const followingRoutes: Routes<{
   Following: {
     path: 'following',
     access: 'anyone',
-    load: async () => (await import('./FollowingScreen')).FollowingScreen,
+    load: async () => (await import('../../shell/deferredCode')).FollowingScreen,
   },
   Directory: {
     path: 'influencers',
     access: 'anyone',
-    load: async () => (await import('./DirectoryScreen')).DirectoryScreen,
+    load: async () => (await import('../../shell/deferredCode')).DirectoryScreen,
   },
 };

@@ -12,6 +12,6 @@ export const itemRoutes: Routes<{
   Liked: {
     path: 'my/likes',
     access: 'member',
-    load: async () => (await import('./LikedScreen')).LikedScreen,
+    load: async () => (await import('../../shell/deferredCode')).LikedScreen,
   },
 };

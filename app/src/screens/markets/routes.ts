@@ -12,6 +12,6 @@ export const marketsRoutes: Routes<{
   MarketForm: {
     path: 'studio/market',
     access: 'influencer',
-    load: async () => (await import('./MarketFormScreen')).MarketFormScreen,
+    load: async () => (await import('../../shell/deferredCode')).MarketFormScreen,
   },
 };

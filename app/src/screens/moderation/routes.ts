@@ -8,16 +8,16 @@ export const moderationRoutes: Routes<{
   AdminApplications: {
     path: 'admin/applications',
     access: 'operator',
-    load: async () => (await import('./ApplicationsScreen')).ApplicationsScreen,
+    load: async () => (await import('../../shell/deferredCode')).ApplicationsScreen,
   },
   AdminReports: {
     path: 'admin/reports',
     access: 'operator',
-    load: async () => (await import('./ReportsScreen')).ReportsScreen,
+    load: async () => (await import('../../shell/deferredCode')).ReportsScreen,
   },
   AdminSuspensions: {
     path: 'admin/suspensions',
     access: 'operator',
-    load: async () => (await import('./SuspensionsScreen')).SuspensionsScreen,
+    load: async () => (await import('../../shell/deferredCode')).SuspensionsScreen,
   },
 };

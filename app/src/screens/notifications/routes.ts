@@ -6,6 +6,6 @@ export const notificationsRoutes: Routes<{
   Notifications: {
     path: 'notifications',
     access: 'member',
-    load: async () => (await import('./NotificationsScreen')).NotificationsScreen,
+    load: async () => (await import('../../shell/deferredCode')).NotificationsScreen,
   },
 };

@@ -7,11 +7,11 @@ export const ordersRoutes: Routes<{
   My: {
     path: 'my',
     access: 'anyone',
-    load: async () => (await import('./MyScreen')).MyScreen,
+    load: async () => (await import('../../shell/deferredCode')).MyScreen,
   },
   Order: {
     path: 'orders/:orderId',
     access: 'member',
-    load: async () => (await import('./OrderScreen')).OrderScreen,
+    load: async () => (await import('../../shell/deferredCode')).OrderScreen,
   },
 };

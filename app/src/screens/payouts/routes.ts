@@ -8,16 +8,16 @@ export const payoutsRoutes: Routes<{
   Payouts: {
     path: 'payouts',
     access: 'member',
-    load: async () => (await import('./PayoutsScreen')).PayoutsScreen,
+    load: async () => (await import('../../shell/deferredCode')).PayoutsScreen,
   },
   BankAccount: {
     path: 'payouts/account',
     access: 'member',
-    load: async () => (await import('./BankAccountScreen')).BankAccountScreen,
+    load: async () => (await import('../../shell/deferredCode')).BankAccountScreen,
   },
   AdminPayouts: {
     path: 'admin/payouts',
     access: 'operator',
-    load: async () => (await import('./AdminPayoutsScreen')).AdminPayoutsScreen,
+    load: async () => (await import('../../shell/deferredCode')).AdminPayoutsScreen,
   },
 };

@@ -7,11 +7,11 @@ export const promotionsRoutes: Routes<{
   Promotion: {
     path: 'promotions/:promotionId',
     access: 'anyone',
-    load: async () => (await import('./screens')).PromotionScreen,
+    load: async () => (await import('../../shell/deferredCode')).PromotionScreen,
   },
   Coupons: {
     path: 'my/coupons',
     access: 'member',
-    load: async () => (await import('./screens')).CouponsScreen,
+    load: async () => (await import('../../shell/deferredCode')).CouponsScreen,
   },
 };

@@ -7,6 +7,6 @@ export const searchRoutes: Routes<{
   Search: {
     path: 'search',
     access: 'anyone',
-    load: async () => (await import('./SearchScreen')).SearchScreen,
+    load: async () => (await import('../../shell/deferredCode')).SearchScreen,
   },
 };

@@ -10,26 +10,26 @@ export const sellRoutes: Routes<{
   Sell: {
     path: 'sell',
     access: 'member',
-    load: async () => (await import('./SellScreen')).SellScreen,
+    load: async () => (await import('../../shell/deferredCode')).SellScreen,
   },
   EditItem: {
     path: 'items/:itemId/edit',
     access: 'member',
-    load: async () => (await import('./EditItemScreen')).EditItemScreen,
+    load: async () => (await import('../../shell/deferredCode')).EditItemScreen,
   },
   Relist: {
     path: 'items/:itemId/relist',
     access: 'member',
-    load: async () => (await import('./RelistScreen')).RelistScreen,
+    load: async () => (await import('../../shell/deferredCode')).RelistScreen,
   },
   AddMarketPiece: {
     path: 'markets/:marketId/add',
     access: 'influencer',
-    load: async () => (await import('./AddMarketPieceScreen')).AddMarketPieceScreen,
+    load: async () => (await import('../../shell/deferredCode')).AddMarketPieceScreen,
   },
   MyListings: {
     path: 'my/listings',
     access: 'member',
-    load: async () => (await import('./MyListingsScreen')).MyListingsScreen,
+    load: async () => (await import('../../shell/deferredCode')).MyListingsScreen,
   },
 };

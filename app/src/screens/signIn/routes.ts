@@ -6,6 +6,6 @@ export const signInRoutes: Routes<{
   SignIn: {
     path: 'sign-in',
     access: 'anyone',
-    load: async () => (await import('./SignInScreen')).SignInScreen,
+    load: async () => (await import('../../shell/deferredCode')).SignInScreen,
   },
 };

@@ -7,11 +7,11 @@ export const studioRoutes: Routes<{
   Studio: {
     path: 'studio',
     access: 'influencer',
-    load: async () => (await import('./StudioScreen')).StudioScreen,
+    load: async () => (await import('../../shell/deferredCode')).StudioScreen,
   },
   Parcels: {
     path: 'studio/parcels',
     access: 'member',
-    load: async () => (await import('./ParcelsScreen')).ParcelsScreen,
+    load: async () => (await import('../../shell/deferredCode')).ParcelsScreen,
   },
 };

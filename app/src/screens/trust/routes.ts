@@ -10,26 +10,26 @@ export const trustRoutes: Routes<{
   Verification: {
     path: 'verification',
     access: 'member',
-    load: async () => (await import('./VerificationScreen')).VerificationScreen,
+    load: async () => (await import('../../shell/deferredCode')).VerificationScreen,
   },
   SellerRecord: {
     path: 'record',
     access: 'member',
-    load: async () => (await import('./SellerRecordScreen')).SellerRecordScreen,
+    load: async () => (await import('../../shell/deferredCode')).SellerRecordScreen,
   },
   WriteReview: {
     path: 'orders/:orderId/review',
     access: 'member',
-    load: async () => (await import('./WriteReviewScreen')).WriteReviewScreen,
+    load: async () => (await import('../../shell/deferredCode')).WriteReviewScreen,
   },
   ReportFake: {
     path: 'orders/:orderId/fake',
     access: 'member',
-    load: async () => (await import('./ReportFakeScreen')).ReportFakeScreen,
+    load: async () => (await import('../../shell/deferredCode')).ReportFakeScreen,
   },
   Blocked: {
     path: 'settings/blocked',
     access: 'member',
-    load: async () => (await import('./BlockedScreen')).BlockedScreen,
+    load: async () => (await import('../../shell/deferredCode')).BlockedScreen,
   },
 };

@@ -2,11 +2,11 @@ import { idField, Refusal, withDates } from '@danchu/domain';
 import type { FirebaseApp } from 'firebase/app';
 import * as sdk from 'firebase/firestore';
 import * as v from 'valibot';
-import type { Settings } from '../integrations/settings';
-import { fullOrderOf } from './cursors';
-import type { CountDescription, Listenable, QueryDescription } from './descriptions';
-import { Failure } from './failure';
-import type { Write } from './writes';
+import type { Settings } from '../../integrations/settings';
+import { fullOrderOf } from '../cursors';
+import type { CountDescription, Listenable, QueryDescription } from '../descriptions';
+import { Failure } from '../failure';
+import type { Write } from '../writes';
 
 interface Observer {
   onAnswer(answer: unknown): void;
@@ -130,5 +130,3 @@ export function openDatabase(app: FirebaseApp, emulators: Settings['emulators'])
     },
   };
 }
-
-export type Database = ReturnType<typeof openDatabase>;

@@ -1,2 +1,0 @@
-export { DrawScreen } from './DrawScreen';
-export { EventsScreen } from './EventsScreen';
