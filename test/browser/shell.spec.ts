@@ -1,5 +1,6 @@
 import { paths } from '@danchu/domain';
 import { expect, test } from '../support/browser';
+import { getButton } from '../support/locators';
 
 test('a link opened cold has Home behind it, and the sidebar beside it', async ({ shop, open }) => {
   const item = await shop.item(await shop.member());
@@ -7,7 +8,7 @@ test('a link opened cold has Home behind it, and the sidebar beside it', async (
   await expect(page).toHaveTitle(`${item.title} · Danchu`);
   expect(await page.getByRole('navigation').boundingBox()).toMatchObject({ x: 0, width: 240 });
 
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await getButton(page, 'Back').click();
   await expect(page).toHaveURL('/');
   await page.getByRole('link', { name: 'Search' }).click();
   await expect(page.getByRole('link', { name: 'Search' })).toHaveAttribute('aria-current', 'page');
@@ -40,4 +41,11 @@ test('a sale counts on the My tab, and its toast opens the order', async ({ shop
   await expect(page).toHaveURL(paths.order(orderId));
   await page.goBack();
   await expect(page.getByRole('link', { name: 'My, 1 order waits on you' })).toBeVisible();
+});
+
+test('My opens on Selling while a sale is unshipped', async ({ shop, open }) => {
+  const { seller } = await shop.order('paid');
+  const page = await open('/following', { as: seller });
+  await page.getByRole('link', { name: 'My, 1 order waits on you' }).click();
+  await expect(page.getByRole('tab', { name: 'Selling', selected: true })).toBeVisible();
 });

@@ -17,6 +17,11 @@ test('a carrier is named, not shown by its id', () => {
   expect(errorText(refusal, 'ko')).toBe('롯데택배 운송장 번호는 숫자 12자리예요.');
 });
 
+test('two valid tracking number lengths are formatted as alternatives', () => {
+  const refusal = new Refusal('tracking_number_length', { carrier: 'cj', digits: '10/12' });
+  expect(errorText(refusal, 'en')).toBe('CJ Logistics tracking numbers have 10 or 12 digits.');
+});
+
 test('being offline and getting no answer are told apart', () => {
   expect(errorText(new Failure('offline'), 'en')).toMatch(/no connection/);
   expect(errorText(new Failure('unreachable'), 'en')).toMatch(/isn’t answering/);

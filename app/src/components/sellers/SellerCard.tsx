@@ -23,6 +23,8 @@ interface Props {
   action?: ReactNode;
   /** False where the screen already names the seller. */
   named?: boolean;
+  /** Subscribes to the seller's document. Otherwise the record is the one cached for this visit. */
+  live?: boolean;
 }
 
 function Identity({ seller, action }: { seller: User; action: ReactNode }) {
@@ -51,9 +53,9 @@ function Identity({ seller, action }: { seller: User; action: ReactNode }) {
 }
 
 /** Who is selling, and what the record says of them. */
-export function SellerCard({ sellerId, action, named = true }: Props) {
+export function SellerCard({ sellerId, action, named = true, live }: Props) {
   const t = useText(sellerText);
-  const read = useSellerRead(sellerId);
+  const read = useSellerRead(sellerId, { live });
   if (read.status === 'loading') return <Skeleton style={styles.skeleton} />;
   if (read.status === 'failed') return <ErrorMessage error={read.error} onRetry={read.retry} />;
   const seller = read.data;

@@ -3,8 +3,8 @@ import { useRead, type Read } from '../../api';
 import { sellerById } from '../../api/queries/trust';
 
 /** One read a visit, however many screens name the seller. `StandingWatcher` keeps it true. */
-export const useSellerRead = (sellerId: string): Read<User | null> =>
-  useRead(sellerById(sellerId), { keep: true });
+export const useSellerRead = (sellerId: string, { live = false } = {}): Read<User | null> =>
+  useRead(sellerById(sellerId), { live, keep: true });
 
 /** Undefined until known, and null for a member who has left. */
 export const useSeller = (sellerId: string): User | null | undefined =>

@@ -38,7 +38,9 @@ export function ReviewRow({ review }: { review: Review }) {
   const t = useText(reviewText);
   const seller = useText(sellerText);
   const date = useFormat().date(review.createdAt);
-  const isAboutMe = useMyId() === review.sellerId;
+  const myId = useMyId();
+  const isAboutMe = myId === review.sellerId;
+  const isOwnReview = myId !== null && myId === review.buyerId;
   const { id, listed, answer, hiddenReason } = review;
 
   // Lists recycle rows, so the parts that hold a form are keyed by the review.
@@ -53,7 +55,7 @@ export function ReviewRow({ review }: { review: Review }) {
         >
           {t(review.asDescribed ? 'asDescribed' : 'notAsDescribed')}
         </Text>
-        {listed && <ReportFlag key={id} reviewId={id} />}
+        {listed && !isOwnReview && <ReportFlag key={id} reviewId={id} />}
       </View>
       {review.text ? <Text>{review.text}</Text> : null}
       <View>

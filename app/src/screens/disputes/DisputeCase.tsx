@@ -32,7 +32,7 @@ export function DisputeCase({ dispute }: { dispute: Dispute }) {
                 <ParcelFacts parcel={{ carrier: order.carrier, trackingNo: order.trackingNo }} />
               </Card>
             )}
-            <SellerCard sellerId={order.sellerId} />
+            <SellerCard sellerId={order.sellerId} live />
             <Decision order={order} dispute={dispute} />
           </>
         )

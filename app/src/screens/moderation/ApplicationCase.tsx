@@ -80,7 +80,7 @@ export function ApplicationCase({ application }: Props) {
       {reason ? (
         <StatusMessage tone="warning" title={t('earlierRefusal')} message={reason} />
       ) : null}
-      <SellerCard sellerId={userId} />
+      <SellerCard sellerId={userId} live />
       <Decisions partyIds={[userId]}>
         <Choices application={application} />
       </Decisions>

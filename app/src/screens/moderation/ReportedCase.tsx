@@ -1,6 +1,6 @@
 import { OUTCOMES_FOR, type ReportCase, type ReportOutcome } from '@danchu/domain';
 import { call, refresh, usePages, useRead } from '../../api';
-import { reportsIn, reviewById, sellerById } from '../../api/queries/trust';
+import { reportsIn, reviewById } from '../../api/queries/trust';
 import { Card } from '../../components/Card';
 import { SellerCard } from '../../components/sellers/SellerCard';
 import { StatusMessage } from '../../components/StatusMessage';
@@ -27,7 +27,7 @@ export function ReportedCase({ reportCase }: { reportCase: ReportCase }) {
 
   async function decide(outcome: ReportOutcome, reason: string) {
     await call('admin', 'decideReport', { caseId, outcome, reason });
-    void refresh('items', 'reviews', sellerById(sellerId));
+    void refresh('items', 'reviews');
   }
 
   return (
@@ -48,7 +48,7 @@ export function ReportedCase({ reportCase }: { reportCase: ReportCase }) {
           message={decision.reason}
         />
       )}
-      <SellerCard sellerId={sellerId} />
+      <SellerCard sellerId={sellerId} live />
       <EvidenceList
         title={t('said')}
         pages={reports}

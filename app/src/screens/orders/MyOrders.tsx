@@ -18,13 +18,13 @@ import { OrderRow } from './OrderRow';
 export function MyOrders({ userId, header }: { userId: string; header: ReactNode }) {
   const t = useText(myText);
   const go = useGo();
-  const [side, setSide] = useState<Side>('buyer');
+  const { data: waiting = [] } = useRead(ordersWaitingOn(userId), { live: true });
+  const waitingAs = (role: Side) => waiting.filter((order) => order[`${role}Id`] === userId);
+  const [side, setSide] = useState<Side>(waitingAs('seller').length > 0 ? 'seller' : 'buyer');
   const pages = usePages(side === 'buyer' ? purchasesOf(userId) : salesOf(userId), {
     live: true,
     keep: true,
   });
-  const { data: waiting = [] } = useRead(ordersWaitingOn(userId), { live: true });
-  const waitingAs = (role: Side) => waiting.filter((order) => order[`${role}Id`] === userId);
 
   // What waits on the member comes first, however old it is.
   const first = waitingAs(side).sort((a, b) => a.createdAt.getTime() - b.createdAt.getTime());

@@ -52,7 +52,7 @@ function OrderPage(props: OrderProps) {
       <Delivery {...props} />
       {purchase && (bought ? <BuyerMoney order={purchase} /> : <SellerMoney order={purchase} />)}
       <Timeline entries={order.timeline} />
-      {bought && <SellerCard sellerId={order.sellerId} />}
+      {bought && <SellerCard sellerId={order.sellerId} live />}
       <WaysOut {...props} />
     </Screen>
   );
