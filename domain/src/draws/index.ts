@@ -1,3 +1,2 @@
 export * from './calls';
 export * from './documents';
-export * from './notices';

@@ -1,5 +1,5 @@
 export * from './calls';
 export * from './documents';
-export * from './notices';
+export type { MarketNews } from './notices';
 export * from './parcels';
 export * from './phases';

@@ -2,5 +2,4 @@ export * from './banks';
 export * from './calls';
 export * from './documents';
 export * from './ledger';
-export * from './notices';
 export * from './pricing';

@@ -1,7 +1,6 @@
 export * from './calls';
 export * from './documents';
 export * from './handles';
-export * from './notices';
 export * from './record';
 export * from './reports';
 export * from './trustedSeller';

@@ -2,4 +2,3 @@ export * from './calls';
 export * from './directory';
 export * from './documents';
 export * from './followerHistory';
-export * from './notices';

@@ -1,4 +1,5 @@
-import { describeNews, MINUTE, type NoticeTopic, type Notification } from '@danchu/domain';
+import { MINUTE, type NoticeTopic, type Notification } from '@danchu/domain';
+import { describeNews } from '@danchu/domain/src/notices/catalogue';
 import type { LucideIcon } from 'lucide-react-native';
 import Gift from 'lucide-react-native/icons/gift';
 import Package from 'lucide-react-native/icons/package';

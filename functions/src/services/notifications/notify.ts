@@ -1,11 +1,5 @@
-import {
-  describeNews,
-  idOf,
-  topicOf,
-  type Account,
-  type News,
-  type Notification,
-} from '@danchu/domain';
+import { idOf, type Account, type News, type Notification } from '@danchu/domain';
+import { describeNews, topicOf } from '@danchu/domain/src/notices/catalogue';
 import type { Context } from '../../core/context';
 import { describeError } from '../../core/errors';
 import type { Tx } from '../../core/transaction';
