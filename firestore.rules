@@ -4,13 +4,21 @@ rules_version = '2';
 // Rules neither filter rows nor hide fields, so a query must ask for what its rule demands.
 service cloud.firestore {
   match /databases/{database}/documents {
-    function isMe(uid) {
-      return request.auth != null && request.auth.uid == uid;
+    // Password and anonymous sessions prove no e-mail address, so they count as signed out.
+    function isSignedIn() {
+      return request.auth != null
+        && !(request.auth.token.get(['firebase', 'sign_in_provider'], '') in ['password', 'anonymous']);
     }
 
-    // An id made of its parts starts with its owner's, so an owner can learn that it is missing.
-    function startsWithMe(id) {
-      return isMe(id.split('_')[0]);
+    function isMe(uid) {
+      return isSignedIn() && request.auth.uid == uid;
+    }
+
+    // A composite id starts with its owner's uid, so an owner can learn that the document is missing.
+    function isMyDocument(id, ownerField) {
+      return isMissing()
+        ? isSignedIn() && id[0:request.auth.uid.size() + 1] == request.auth.uid + '_'
+        : isMe(resource.data[ownerField]);
     }
 
     function myProfile() {
@@ -19,7 +27,7 @@ service cloud.firestore {
 
     // From the profile, not the token, so that taking the role away works at once.
     function isOperator() {
-      return request.auth != null && get(myProfile()).data.role == 'admin';
+      return isSignedIn() && get(myProfile()).data.role == 'admin';
     }
 
     function isMissing() {
@@ -69,19 +77,19 @@ service cloud.firestore {
 
     match /addresses/{id} {
       function isMyAddress(address) {
-        return address.keys().toSet()
-            == ['id', 'userId', 'recipient', 'phone', 'postcode', 'line1', 'line2', 'isDefault'].toSet()
-          && address.id == id
+        return address.keys()
+            .hasOnly(['id', 'userId', 'recipient', 'phone', 'postcode', 'line1', 'line2', 'isDefault'])
+          && address.get('id', id) == id
           && isMe(address.userId)
           && isText(address.recipient, 1, 30)
-          && address.phone.matches('0[0-9]{1,3}-[0-9]{3,4}-[0-9]{4}')
+          && address.phone.matches('0[0-9]{1,3}-?[0-9]{3,4}-?[0-9]{4}')
           && address.postcode.matches('[0-9]{5}')
           && isText(address.line1, 1, 100)
-          && isText(address.line2, 0, 100)
+          && (address.get('line2', null) == null || isText(address.line2, 0, 100))
           && address.isDefault is bool;
       }
 
-      allow get: if request.auth != null && isMissing();
+      allow get: if isSignedIn() && isMissing();
       allow read, delete: if isMe(resource.data.userId);
       allow create: if isMyAddress(request.resource.data) && exists(myProfile());
       allow update: if isMe(resource.data.userId) && isMyAddress(request.resource.data);
@@ -103,7 +111,8 @@ service cloud.firestore {
     }
 
     match /likes/{id} {
-      allow read: if isMe(resource.data.userId);
+      allow get: if isMyDocument(id, 'userId');
+      allow list: if isMe(resource.data.userId);
     }
 
     match /likeLists/{uid} {
@@ -111,7 +120,7 @@ service cloud.firestore {
     }
 
     match /follows/{id} {
-      allow get: if startsWithMe(id);
+      allow get: if isMyDocument(id, 'followerId');
       allow list: if isMe(resource.data.followerId);
     }
 
@@ -130,11 +139,11 @@ service cloud.firestore {
     }
 
     match /marketReminders/{id} {
-      allow get: if startsWithMe(id);
+      allow get: if isMyDocument(id, 'userId');
     }
 
     match /holdWatches/{id} {
-      allow get: if startsWithMe(id);
+      allow get: if isMyDocument(id, 'userId');
     }
 
     // Orders and money
@@ -142,7 +151,7 @@ service cloud.firestore {
     match /orders/{id} {
       // An order holds the buyer's address from the moment that Pay is tapped.
       allow read: if isMe(resource.data.buyerId)
-        || (isMe(resource.data.sellerId) && resource.data.wasPaid == true && resource.data.kind == 'purchase')
+        || (isMe(resource.data.sellerId) && resource.data.wasPaid == true)
         || isOperator();
       allow list: if isMe(resource.data.waitsOn);
     }
@@ -181,7 +190,7 @@ service cloud.firestore {
     }
 
     match /coupons/{id} {
-      allow get: if startsWithMe(id);
+      allow get: if isMyDocument(id, 'userId');
       allow list: if isMe(resource.data.userId);
     }
 
@@ -191,7 +200,7 @@ service cloud.firestore {
     }
 
     match /drawEntries/{id} {
-      allow get: if startsWithMe(id);
+      allow get: if isMyDocument(id, 'userId');
       allow list: if isMe(resource.data.userId);
       allow read: if isOperator();
     }
@@ -209,7 +218,7 @@ service cloud.firestore {
     }
 
     match /reports/{id} {
-      allow get: if startsWithMe(id);
+      allow get: if isMyDocument(id, 'reporterId');
       allow read: if isOperator();
     }
 

@@ -64,6 +64,14 @@ test.each([
   });
 });
 
+test('a second Auth user with a member’s address gets no profile', async () => {
+  const member = await shop.member();
+  await shop.auth.deleteUser(member.id);
+  expect(await refusalOf(join(await shop.newcomer(member.email), 'twin'))).toEqual({
+    code: 'email_not_verified',
+  });
+});
+
 test('a new nickname must be free, and frees the old one', async () => {
   const [member, other] = await Promise.all([shop.member({ nickname: 'first' }), shop.member()]);
   const rename = (who: typeof member, nickname: string) =>

@@ -144,6 +144,26 @@ describe('whose account a code opens', () => {
     expect(await signIn(member.email)).toBe(member.id);
   });
 
+  test('that of a member who changed their address in Auth, so they get no second account', async () => {
+    const member = await shop.member();
+    await shop.auth.updateUser(member.id, { email: newAddress(), emailVerified: false });
+    expect(await signIn(member.email)).toBe(member.id);
+  });
+
+  test('the owner’s, even if the member who took the address cannot get their own back', async () => {
+    const [owner, squatter] = await Promise.all([shop.member(), shop.member()]);
+    await shop.auth.updateUser(owner.id, { email: newAddress() });
+    await shop.auth.updateUser(squatter.id, { email: owner.email });
+    await shop.auth.createUser({ email: squatter.email });
+    expect(await signIn(owner.email)).toBe(owner.id);
+  });
+
+  test('that of a member whose Auth user was deleted', async () => {
+    const member = await shop.member();
+    await shop.auth.deleteUser(member.id);
+    expect(await signIn(member.email)).toBe(member.id);
+  });
+
   test('none that is disabled', async () => {
     const member = await shop.member();
     await shop.auth.updateUser(member.id, { disabled: true });

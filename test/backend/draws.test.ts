@@ -126,8 +126,23 @@ test('the winner follows a zero-total order that never expires and pays no one',
   await winner.call('orders', 'givePrizeAddress', { orderId, address: ADDRESS });
   await operator.call('orders', 'ship', { orderId, ...newParcel() });
   await winner.call('orders', 'confirm', { orderId });
-  expect(await shop.get('orders', orderId)).toMatchObject({ state: 'confirmed', total: 0 });
+  expect(await shop.get('orders', orderId)).toMatchObject({
+    state: 'confirmed',
+    total: 0,
+    wasPaid: false,
+  });
   expect(await shop.all('payouts')).toEqual([]);
+});
+
+test('Pay on a prize order stores the address and skips the gateway', async () => {
+  const { shop, entrants, close, run } = await openDraw({ entrantCount: 1 });
+  await close();
+  await run();
+  const orderId = idOf(entrants[0].id, drawId);
+
+  const result = await entrants[0].call('orders', 'pay', { orderId, address: ADDRESS });
+  expect(result).toEqual({ payUrl: null });
+  expect((await shop.get('orders', orderId)).addressSnapshot).toEqual(ADDRESS);
 });
 
 test('20,000 entrants are all read, never more than a page at a time', async () => {

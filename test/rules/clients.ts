@@ -47,5 +47,8 @@ export function fourClients() {
     return allowed;
   }
 
-  return { store, whoCan };
+  const createClient = (uid: string, provider = 'custom') =>
+    environment.authenticatedContext(uid, { firebase: { sign_in_provider: provider } }).firestore();
+
+  return { store, whoCan, createClient };
 }

@@ -14,7 +14,8 @@ import { beforeAll, expect, test } from 'vitest';
 import { ADDRESS } from '../support/samples';
 import { EVERYONE, fourClients } from './clients';
 
-const { store, whoCan } = fourClients();
+const { store, whoCan, createClient } = fourClients();
+const DENIED = { code: 'permission-denied' };
 const address = { ...ADDRESS, id: 'a1', userId: 'owner', isDefault: true };
 
 beforeAll(async () => {
@@ -80,6 +81,25 @@ test('a member adds an address only for themselves', async () => {
   expect(await whoCan((db) => setDoc(doc(db, 'addresses/a2'), { ...address, id: 'a2' }))).toEqual([
     'owner',
   ]);
+});
+
+test('an address may omit its id and second line', async () => {
+  const { id: _id, line2: _line2, ...requiredFields } = address;
+  expect(await whoCan((db) => setDoc(doc(db, 'addresses/a3'), requiredFields))).toEqual(['owner']);
+});
+
+test.each(['password', 'anonymous'])('a %s session counts as signed out', async (provider) => {
+  const account = doc(createClient('owner', provider), 'accounts/owner');
+  await expect(getDoc(account)).rejects.toMatchObject(DENIED);
+});
+
+test('only its owner learns that a document with a composite id is missing', async () => {
+  expect(await whoCan((db) => getDoc(doc(db, 'follows/owner_nobody')))).toEqual(['owner']);
+});
+
+test('a uid that is a prefix of another gives no access to the other’s documents', async () => {
+  await store('coupons/owner_2_spring', { userId: 'owner_2' });
+  expect(await whoCan((db) => getDoc(doc(db, 'coupons/owner_2_spring')))).toEqual([]);
 });
 
 test('a member lists only the orders that wait on them', async () => {

@@ -67,7 +67,7 @@ interface OrderBase {
   /** The latest attempt to pay, and once paid the accepted one. */
   paymentId: string | null;
   state: OrderState;
-  /** A seller can read only the orders marked so. */
+  /** A seller can read only the orders marked so. False for a prize, which takes the operator's role. */
   wasPaid: boolean;
   /** Whether a refunded order's money has left yet. */
   refund: 'pending' | 'sent' | null;

@@ -193,6 +193,7 @@ export const allowedEvents = (order: Order, by: Actor, now: Date): OrderEvent[] 
 /** A member's side of an order. Any operator ships a prize. */
 export function sideOf(order: Order, user: Pick<User, 'id' | 'role'>): 'buyer' | 'seller' | null {
   if (user.id === order.buyerId) return 'buyer';
-  const sells = order.kind === 'prize' ? user.role === 'admin' : user.id === order.sellerId;
-  return sells && order.wasPaid ? 'seller' : null;
+  const isSeller =
+    order.kind === 'prize' ? user.role === 'admin' : user.id === order.sellerId && order.wasPaid;
+  return isSeller ? 'seller' : null;
 }

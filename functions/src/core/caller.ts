@@ -1,9 +1,22 @@
 import { Refusal, uploaderOf, type Access, type Role, type User } from '@danchu/domain';
+import type { CallableRequest } from 'firebase-functions/https';
 import type { Context } from './context';
 
 /** What a verified ID token says. */
 export interface Identity {
   uid: string;
+}
+
+/** firestore.rules has the same list. */
+const REJECTED_PROVIDERS = ['password', 'anonymous'];
+
+/**
+ * A session that was opened with no proof of an e-mail address counts as signed out. Otherwise it
+ * would gain the account once the address's owner signs in to the same Auth user with Google.
+ */
+export function getIdentity(auth: CallableRequest['auth']): Identity | null {
+  if (!auth || REJECTED_PROVIDERS.includes(auth.token.firebase?.sign_in_provider)) return null;
+  return { uid: auth.uid };
 }
 
 export type Caller<A extends Access> = A extends 'anyone'

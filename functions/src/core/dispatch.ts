@@ -31,21 +31,7 @@ export type Routers = { [A in Area]: Routes<A> };
 
 type AnyHandler = (ctx: Context, caller: unknown, input: unknown) => Promise<object | void>;
 
-const MAX_INPUT_DEPTH = 8;
-const MAX_INPUT_LENGTH = 200_000;
-
-const nestsDeeperThan = (depth: number, value: unknown): boolean =>
-  typeof value === 'object' &&
-  value !== null &&
-  (depth === 0 || Object.values(value).some((part) => nestsDeeperThan(depth - 1, part)));
-
-function actionNameIn(data: unknown, area: Area): string {
-  if (
-    nestsDeeperThan(MAX_INPUT_DEPTH, data) ||
-    JSON.stringify(data ?? null).length > MAX_INPUT_LENGTH
-  ) {
-    throw new Refusal('input_too_large');
-  }
+function parseActionName(data: unknown, area: Area): string {
   const named = v.safeParse(v.object({ action: v.picklist(Object.keys(contract[area])) }), data);
   if (!named.success) throw new Refusal('unknown_action');
   return named.output.action;
@@ -63,7 +49,7 @@ function checkInput({ input }: Action, data: unknown): object {
   });
 }
 
-/** Takes one call from the wire to its service: limits, caller, input, rate, and the operator log. */
+/** Takes one call to its service: caller, input, rate, and the operator log. */
 export async function dispatch(
   ctx: Context,
   routers: Routers,
@@ -71,7 +57,7 @@ export async function dispatch(
   identity: Identity | null,
   data: unknown,
 ): Promise<object> {
-  const name = actionNameIn(data, area);
+  const name = parseActionName(data, area);
   // The contract and `Routers` tie each name to its types; past this point the name is only a string.
   const action = Reflect.get(contract[area], name) as Action;
   const handler = Reflect.get(routers[area], name) as AnyHandler;

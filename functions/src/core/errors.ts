@@ -16,10 +16,15 @@ export const ignoring = (isExpected: (error: unknown) => boolean) => (error: unk
   return undefined;
 };
 
-const PERSONAL = /[^\s<@/]+@[^\s>/]+|\b\d[\d -]{4,}\d\b/g;
+const EMAIL_ADDRESS = /[^\s<@/]+(?:@|%40)[^\s>/]+/g;
+/** Six or more digits: a sign-in code, or a phone, account or tracking number. */
+const LONG_NUMBER = /\d(?:[ -]?\d){5,}/g;
+const MAX_DESCRIPTION_LENGTH = 2_000;
 
 /** An error in words fit for a log. Mail servers and gateways quote addresses and numbers back. */
 export const describeError = (error: unknown): string =>
   (error instanceof Error ? (error.stack ?? error.message) : String(error))
-    .slice(0, 2_000)
-    .replace(PERSONAL, '[hidden]');
+    .slice(0, MAX_DESCRIPTION_LENGTH)
+    .toWellFormed()
+    .replace(EMAIL_ADDRESS, '[hidden]')
+    .replace(LONG_NUMBER, '[hidden]');

@@ -19,7 +19,7 @@ export async function logOperatorAction<T>(
   const fields = Object.fromEntries(
     Object.entries(input)
       .filter(([, value]) => value !== null && value !== undefined)
-      .map(([name, value]) => [name, asText(value).slice(0, MAX_FIELD_LENGTH)]),
+      .map(([name, value]) => [name, asText(value).slice(0, MAX_FIELD_LENGTH).toWellFormed()]),
   );
   const entry = db.doc('operatorLog', db.newId());
   await entry.create({

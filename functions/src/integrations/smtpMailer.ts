@@ -3,12 +3,12 @@ import { createTransport } from 'nodemailer';
 import type { Mailer } from './mailer';
 
 /** Someone is waiting for their sign-in code, so a silent server fails well before the call does. */
-const PATIENCE = 15 * SECOND;
+const TIMEOUT = 15 * SECOND;
 
 /** `url` is `smtps://user:password@host:465`, or `smtp://…` for STARTTLS. */
 export function smtpMailer(url: string, fromAddress: string): Mailer {
   const transport = createTransport(
-    { url, connectionTimeout: PATIENCE, greetingTimeout: PATIENCE, socketTimeout: PATIENCE },
+    { url, connectionTimeout: TIMEOUT, greetingTimeout: TIMEOUT, socketTimeout: TIMEOUT },
     { from: { name: 'Danchu', address: fromAddress } },
   );
   return {

@@ -7,7 +7,7 @@ import { Tag } from '../Tag';
 import { Text } from '../Text';
 
 export const streetOf = ({ postcode, line1, line2 }: PostalAddress): string =>
-  `(${postcode}) ${line1} ${line2}`.trim();
+  [`(${postcode})`, line1, line2].filter(Boolean).join(' ');
 
 export function AddressLines({ address }: { address: PostalAddress & { isDefault?: boolean } }) {
   const t = useText(addressText);

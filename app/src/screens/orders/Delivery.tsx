@@ -18,7 +18,7 @@ export function Delivery({ order, side }: OrderProps) {
   const allowed = useAllowedEvents(order, side);
   const [correcting, setCorrecting] = useState(false);
   const { id, addressSnapshot, carrier, trackingNo } = order;
-  if (!addressSnapshot || !order.wasPaid) return null;
+  if (!addressSnapshot || (order.kind === 'purchase' && !order.wasPaid)) return null;
 
   return (
     <Section title={t('delivery')}>

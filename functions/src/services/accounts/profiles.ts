@@ -2,7 +2,7 @@ import { EMPTY_RECORD, EMPTY_WARDROBE, nicknameKey, Refusal } from '@danchu/doma
 import type { Handler } from '../../core/dispatch';
 import { transact, type Tx } from '../../core/transaction';
 import { listInDirectory } from '../wardrobes/directory';
-import { provenAddressOf } from './authUsers';
+import { requireAvailableEmail } from './authUsers';
 
 async function claimNickname(tx: Tx, userId: string, nickname: string) {
   const key = nicknameKey(nickname);
@@ -16,7 +16,7 @@ export const createProfile: Handler<'account', 'createProfile'> = async (
   { uid: id },
   { nickname, locale },
 ) => {
-  const email = await provenAddressOf(ctx, id);
+  const email = await requireAvailableEmail(ctx, id);
   await transact(ctx, async (tx) => {
     const [user, departure] = await Promise.all([tx.find('users', id), tx.find('departures', id)]);
     if (departure) throw new Refusal('sign_in_required');

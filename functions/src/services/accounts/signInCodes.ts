@@ -4,7 +4,7 @@ import { after, before, DAY, MINUTE, Refusal, SIGN_IN_CODE, type SignInCode } fr
 import type { Handler } from '../../core/dispatch';
 import { describeError } from '../../core/errors';
 import { transact } from '../../core/transaction';
-import { uidFor } from './authUsers';
+import { resolveAuthUser } from './authUsers';
 import { codeMail } from './codeMail';
 
 const { length, lifetime, tries, resendAfter, requestLimits } = SIGN_IN_CODE;
@@ -81,5 +81,8 @@ export const verifyCode: Handler<'account', 'verifyCode'> = async (ctx, _caller,
     return count > 0 ? new Refusal('code_wrong', { count }) : new Refusal('code_tries_used');
   });
   if (refusal) throw refusal;
-  return { token: await ctx.auth.createCustomToken(await uidFor(ctx, input.email)) };
+
+  const { uid, disabled } = await resolveAuthUser(ctx, input.email);
+  if (disabled) throw new Refusal('sign_in_refused');
+  return { token: await ctx.auth.createCustomToken(uid) };
 };

@@ -16,7 +16,6 @@ export const exportParcels: Handler<'wardrobes', 'exportParcels'> = async (
         .collection('orders')
         .where('sellerId', '==', seller.id)
         .where('wasPaid', '==', true)
-        .where('kind', '==', 'purchase')
         .where('state', '==', 'paid')
         .orderBy('shipByAt')
         .limit(MAX_EXPORTED_ORDERS),

@@ -18,7 +18,7 @@ import { enqueue } from '../../workers/jobs';
 import { chooseCoupon } from '../orders/coupons';
 import { catchUp } from '../orders/deadlines';
 import { isWithdrawn } from '../orders/itemState';
-import { asParty } from '../orders/steps';
+import { asParty, takeStep } from '../orders/steps';
 import { applyEvent } from '../orders/transition';
 import { refuseAsUnavailable } from './gatewayErrors';
 import { book } from './ledger';
@@ -52,8 +52,12 @@ const fixTerms = (
   buyer: User,
   { orderId, address, couponId }: Input<'orders', 'pay'>,
 ) =>
-  asParty(ctx, buyer, orderId, async (tx, order): Promise<Payment | 'paid' | 'withdrawn'> => {
-    if (order.kind === 'prize' || order.wasPaid) return 'paid';
+  asParty(ctx, buyer, orderId, async (tx, order, side): Promise<Payment | 'paid' | 'withdrawn'> => {
+    if (order.kind === 'prize') {
+      await takeStep(tx, order, side, ['give_address'], { changes: { addressSnapshot: address } });
+      return 'paid';
+    }
+    if (order.wasPaid) return 'paid';
     if (!allows(order, 'pay', 'system', tx.now)) throw new Refusal('hold_ended');
     if (await isWithdrawn(tx, order)) {
       await applyEvent(tx, order, 'withdraw_item', 'system');
