@@ -5,6 +5,7 @@ import {
   idField,
   lineField,
   mediaKeyField,
+  newIdField,
   paragraphsField,
   photoKeysField,
   timeField,
@@ -26,7 +27,7 @@ export const drawAdminActions = {
     access: 'operator',
     input: v.pipe(
       v.object({
-        id: idField,
+        id: newIdField,
         title: lineField({ max: 60 }),
         prizeDescription: paragraphsField({ max: 2_000 }),
         photoKeys: photoKeysField({ min: 0 }),

@@ -10,10 +10,14 @@ const withoutSeparators = v.pipe(
 /** A tracking, account or postal number: spaces, hyphens and full-width digits are fine. */
 export const digitsField = v.pipe(withoutSeparators, v.regex(/^\d+$/, problem('digits_only')));
 
+/** `rfcEmail` alone also accepts stray dots, and a domain with no top-level part. */
+const ROUTABLE_EMAIL = /^[^.@]+(?:\.[^.@]+)*@.+\.[a-z][a-z\d-]+$/;
+
 export const emailField = v.pipe(
   lineField({ max: 254 }),
   v.transform((typed) => typed.normalize('NFKC').toLowerCase()),
-  v.email(problem('invalid_email')),
+  v.rfcEmail(problem('invalid_email')),
+  v.regex(ROUTABLE_EMAIL, problem('invalid_email')),
 );
 
 const KOREAN_PHONE = /^(010(?=\d{8}$)|01[16-9]|02|050\d|0[3-7]\d)(\d{3,4})(\d{4})$/;

@@ -1,10 +1,11 @@
 import * as v from 'valibot';
 import { problem } from '../calls/refusals';
+import { normalizeNumericInput } from './numericInput';
 
 const TYPED_COUNT = /^(\d+|\d{1,3}(?:,\d{3})+) ?[%명개회번]?$/;
 
 function parseCount(typed: string | number): number | null {
-  const figure = TYPED_COUNT.exec(String(typed).normalize('NFKC').trim())?.[1];
+  const figure = TYPED_COUNT.exec(normalizeNumericInput(typed))?.[1];
   return figure === undefined ? null : Number(figure.replace(/,/g, ''));
 }
 

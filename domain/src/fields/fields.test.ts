@@ -85,7 +85,10 @@ describe('text', () => {
     expect(v.parse(field, '👨‍👩‍👧‍👦각')).toBe('👨‍👩‍👧‍👦각');
     expect(problemWith(field, '가나다')).toBe('too_long');
     expect(problemWith(field, `a${'\u0301'.repeat(500)}`)).toBe('too_long');
-    expect(problemWith(field, ' \u200B ')).toBe('required');
+  });
+
+  test.each([' \u200B ', '\u3164'])('%j counts as empty', (text) => {
+    expect(problemWith(lineField({ max: 2 }), text)).toBe('required');
   });
 });
 
@@ -98,9 +101,34 @@ test('a number loses its spaces and hyphens, and refuses letters', () => {
   expect(problemWith(digitsField, '1234O678')).toBe('digits_only');
 });
 
-test.each(['', 'a/b', '..', '__id__', 'a b', 'x'.repeat(201)])('%j is no id', (id) => {
+test.each(['', 'a/b', '..', '__id__', 'a b', 'x'.repeat(401)])('%j is no id', (id) => {
   expect(v.is(idField, id)).toBe(false);
 });
+
+test.each(['_V1StGXR8Z5', '-NxA3b', 'item-1767225600.25'])('%j is a valid id', (id) => {
+  expect(v.is(idField, id)).toBe(true);
+});
+
+test.each(["o'brien@example.com", 'kim@xn--hq1bm8jm9l.xn--3e0b707e'])(
+  '%j is a valid e-mail address',
+  (email) => {
+    expect(v.parse(emailField, email)).toBe(email);
+  },
+);
+
+test.each(['kim@naver', 'kim..lee@naver.com', 'kim@naver.com,lee@naver.com'])(
+  '%j is an invalid e-mail address',
+  (email) => {
+    expect(problemWith(emailField, email)).toBe('invalid_email');
+  },
+);
+
+test.each(['2027-05-03T20:00+09:00', '1970-01-01T00:00:00.000Z', '2999-12-31T00:00:00Z'])(
+  '%j is a valid time',
+  (time) => {
+    expect(v.parse(timeField, time)).toEqual(new Date(time));
+  },
+);
 
 test.each(['uid/../other', 'uid/..', 'https://example.com/a.jpg', 'photo.jpg'])(
   '%j is no media key',

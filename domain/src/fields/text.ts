@@ -9,13 +9,14 @@ const UNPRINTABLE =
 /** Room for a family emoji in each place, so that stacked accents cannot bloat a document. */
 const MAX_UNITS_PER_CHARACTER = 12;
 
+/** Unicode's stream-safe limit is 30 in a row. Normalization is quadratic in the length of a run. */
+const EXCESS_COMBINING_MARKS = /\p{M}{31}/u;
+
+/** Excludes the Hangul fillers and joiners, which render as nothing. */
+const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}]/u;
+
 const cleanParagraphs = (typed: string): string =>
-  typed
-    .replace(/\r\n?/g, '\n')
-    .replace(/\t/g, ' ')
-    .replace(UNPRINTABLE, '')
-    .normalize('NFC')
-    .trim();
+  typed.replace(/\r\n?/g, '\n').replace(/\t/g, ' ').replace(UNPRINTABLE, '').trim();
 
 const cleanLine = (typed: string): string => cleanParagraphs(typed).replace(/\s+/g, ' ');
 
@@ -29,13 +30,16 @@ interface Length {
 }
 
 const textField = (clean: (typed: string) => string, { min = 1, max }: Length) => {
-  const fits = (text: string) =>
-    text.length <= max * MAX_UNITS_PER_CHARACTER && countCharacters(text) <= max;
+  const tooLong = problem('too_long', { max });
+  const isSafeToNormalize = (text: string) =>
+    text.length <= max * MAX_UNITS_PER_CHARACTER && !EXCESS_COMBINING_MARKS.test(text);
   return v.pipe(
     v.string(problem('required')),
     v.transform(clean),
-    v.check((text) => min === 0 || text !== '', problem('required')),
-    v.check(fits, problem('too_long', { max })),
+    v.check((text) => min === 0 || VISIBLE_CHARACTER.test(text), problem('required')),
+    v.check(isSafeToNormalize, tooLong),
+    v.normalize('NFC'),
+    v.check((text) => countCharacters(text) <= max, tooLong),
     v.check((text) => min <= 1 || countCharacters(text) >= min, problem('too_short', { min })),
   );
 };

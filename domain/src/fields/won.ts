@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { problem } from '../calls/refusals';
+import { normalizeNumericInput } from './numericInput';
 
 // A Korean Windows keyboard's ₩ key types a backslash.
 const TYPED_WON = /^(?:[₩\\]|KRW)? ?(\d+|\d{1,3}(?:[, ]\d{3})+) ?(?:원|won|KRW)?$/i;
@@ -7,7 +8,7 @@ const TYPED_WON = /^(?:[₩\\]|KRW)? ?(\d+|\d{1,3}(?:[, ]\d{3})+) ?(?:원|won|KR
 /** Whole won as people type it, or null where it is ambiguous (`35.000`, `3,50`, `3.5만`). */
 export function parseWon(typed: string | number): number | null {
   if (typeof typed === 'number') return Number.isInteger(typed) ? typed : null;
-  const figure = TYPED_WON.exec(typed.normalize('NFKC').trim())?.[1];
+  const figure = TYPED_WON.exec(normalizeNumericInput(typed))?.[1];
   return figure === undefined ? null : Number(figure.replace(/\D/g, ''));
 }
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { action, returns } from '../calls/action';
-import { idField } from '../fields';
+import { idField, newIdField } from '../fields';
 import { listingSchema } from './listing';
 
 export type ItemRefusal =
@@ -17,8 +17,12 @@ export const itemActions = {
   /** The client chooses the id, so that a retry publishes nothing twice. */
   publish: action({
     access: 'member',
-    rateLimit: { calls: 2_000, minutes: 60 },
-    input: v.object({ id: idField, ...listingSchema.entries, marketId: v.nullish(idField, null) }),
+    rateLimit: { calls: 3_000, minutes: 60 },
+    input: v.object({
+      id: newIdField,
+      ...listingSchema.entries,
+      marketId: v.nullish(idField, null),
+    }),
     result: returns<{ itemId: string }>(),
   }),
   /** A field that is left out stays as it is. */

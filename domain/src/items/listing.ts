@@ -5,6 +5,7 @@ import {
   lineField,
   MAX_PHOTOS,
   mediaKeyField,
+  normalizeNumericInput,
   paragraphsField,
   photoKeysField,
   priceField,
@@ -24,7 +25,7 @@ const optionalLine = (max: number) => v.nullish(lineField({ min: 0, max }), '');
 const optionalFigure = (form: RegExp, min: number, max: number, message: string) =>
   v.pipe(
     v.nullish(v.union([v.string(), v.number()], message), ''),
-    v.transform((typed) => String(typed).normalize('NFKC').trim()),
+    v.transform(normalizeNumericInput),
     v.transform((typed) => (typed === '' ? null : Number(form.exec(typed)?.[1]))),
     v.check((figure) => figure === null || (figure >= min && figure <= max), message),
   );

@@ -1,6 +1,13 @@
 import * as v from 'valibot';
 import { action, noInput, returns } from '../calls/action';
-import { idField, lineField, mediaKeyField, paragraphsField, timeField } from '../fields';
+import {
+  idField,
+  lineField,
+  mediaKeyField,
+  newIdField,
+  paragraphsField,
+  timeField,
+} from '../fields';
 import type { ItemState } from '../items';
 
 export type MarketRefusal =
@@ -34,7 +41,7 @@ export const marketActions = {
     access: 'influencer',
     rateLimit: { calls: 60, minutes: 60 },
     input: v.object({
-      id: idField,
+      id: newIdField,
       title: lineField({ max: MAX_MARKET_TITLE }),
       note: v.nullish(paragraphsField({ min: 0, max: MAX_MARKET_NOTE }), ''),
       coverKey: v.nullish(mediaKeyField, null),

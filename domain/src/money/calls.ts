@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { action, noInput, returns } from '../calls/action';
 import { problem } from '../calls/refusals';
 import { choiceField, digitsField, idField, lineField } from '../fields';
+import { typedDayField } from '../holidays/typedDay';
 import { BANK_CODES } from './banks';
 
 export type MoneyRefusal =
@@ -32,7 +33,7 @@ export const moneyAdminActions = {
   retryPayout: action({ access: 'operator', input: v.object({ orderId: idField }) }),
   reconcile: action({
     access: 'operator',
-    input: v.object({ day: v.pipe(v.string(), v.isoDate(problem('invalid_time'))) }),
+    input: v.object({ day: typedDayField }),
     result: returns<{ differenceCount: number }>(),
   }),
 };

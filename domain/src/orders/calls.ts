@@ -5,6 +5,7 @@ import {
   choiceField,
   digitsField,
   idField,
+  newIdField,
   paragraphsField,
   photoKeysField,
   postalAddressSchema,
@@ -102,7 +103,7 @@ export const orderActions = {
   addStatement: action({
     access: 'member',
     input: onOrder({
-      id: idField,
+      id: newIdField,
       note: paragraphsField({ max: MAX_NOTE_LENGTH }),
       photoKeys: evidencePhotos,
     }),

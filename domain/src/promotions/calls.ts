@@ -1,7 +1,15 @@
 import * as v from 'valibot';
 import { action, returns } from '../calls/action';
 import { problem } from '../calls/refusals';
-import { choiceField, idField, lineField, mediaKeyField, timeField, wonField } from '../fields';
+import {
+  choiceField,
+  idField,
+  lineField,
+  mediaKeyField,
+  newIdField,
+  timeField,
+  wonField,
+} from '../fields';
 import { countField } from '../fields/count';
 import { DEFAULT_CAP_PER_ORDER, PROMOTION_KINDS } from './documents';
 
@@ -21,7 +29,7 @@ const limitField = v.pipe(
 );
 
 const terms = {
-  id: idField,
+  id: newIdField,
   title: lineField({ max: 60 }),
   kind: choiceField(PROMOTION_KINDS),
   startsAt: timeField,

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { action, returns } from '../calls/action';
 import { problem } from '../calls/refusals';
-import { choiceField, lineField, wonField } from '../fields';
+import { choiceField, idField, lineField, wonField } from '../fields';
 import { CATEGORIES, CONDITIONS, type Item } from '../items/documents';
 import { MAX_BRAND_LENGTH, MAX_SIZE_LENGTH } from '../items/listing';
 
@@ -14,6 +14,9 @@ export const MAX_SEARCH_LENGTH = 100;
 export const SEARCH_PAGE_SIZE = 20;
 /** The most documents that one call examines. */
 export const SEARCH_READ_CAP = 100;
+
+/** `<listedAt in milliseconds>:<price>:<item id>` */
+const CURSOR = /^\d{1,14}:\d{1,9}:(.+)$/;
 
 const priceBoundField = v.pipe(
   v.nullish(v.union([v.string(), v.number()]), ''),
@@ -34,7 +37,10 @@ export const searchSchema = v.pipe(
     availableOnly: v.nullish(v.boolean(), false),
     sort: v.nullish(choiceField(SEARCH_SORTS), 'newest'),
     cursor: v.nullish(
-      v.pipe(v.string(), v.regex(/^\d{1,14}:\d{1,9}:[A-Za-z0-9][\w-]{0,199}$/)),
+      v.pipe(
+        v.string(),
+        v.check((cursor) => v.is(idField, CURSOR.exec(cursor)?.[1])),
+      ),
       null,
     ),
   }),

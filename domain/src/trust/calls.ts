@@ -44,7 +44,7 @@ const optionalReason = optionalText(500);
 
 const applicationSchema = v.pipe(
   v.object({
-    platform: v.nullish(choiceField(PLATFORM_IDS), 'instagram'),
+    platform: v.nullish(choiceField(PLATFORM_IDS), null),
     socialHandle: lineField({ max: 500 }),
     followerClaim: v.pipe(
       v.union([v.string(), v.number()], problem('required')),

@@ -28,6 +28,14 @@ describe('a typed profile', () => {
   ])('%s is refused as %s', (typed, code) => {
     expect(readProfile(typed, 'instagram')).toBe(code);
   });
+
+  test.each([
+    ['mina.k', 'instagram'],
+    ['mina-k', 'youtube'],
+    ['미나옷장', 'youtube'],
+  ])('%s with no platform chosen is a handle on %s', (handle, platform) => {
+    expect(readProfile(handle, null)).toEqual({ platform, handle });
+  });
 });
 
 test.each([

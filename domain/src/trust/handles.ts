@@ -1,4 +1,5 @@
 import type { RefusalCode } from '../calls/refusals';
+import { normalizeNumericInput } from '../fields';
 
 export const PLATFORM_IDS = ['instagram', 'youtube', 'tiktok', 'x', 'naver_blog'] as const;
 export type PlatformId = (typeof PLATFORM_IDS)[number];
@@ -26,7 +27,7 @@ const PLATFORMS: Record<PlatformId, Platform> = {
     reserved: ['p', 'reel', 'reels', 'stories', 'explore', 'accounts', 'share', 'tv'],
   },
   youtube: { hosts: ['youtube.com'], prefix: '@', handle: /^[\w가-힣][\w가-힣.·-]{0,29}$/ },
-  tiktok: { hosts: ['tiktok.com'], prefix: '@', handle: /^[\w.]{2,24}$/ },
+  tiktok: { hosts: ['tiktok.com'], prefix: '@', handle: /^[\w.]{1,23}\w$/ },
   x: {
     hosts: ['x.com', 'twitter.com'],
     prefix: '',
@@ -74,11 +75,19 @@ function readLink(link: string): SocialProfile | RefusalCode {
   return isProfile ? { platform, handle } : 'not_a_profile_link';
 }
 
-/** Reads `name`, `@name` or a pasted profile link, which names its own platform. */
-export function readProfile(typed: string, platform: PlatformId): SocialProfile | RefusalCode {
+/**
+ * Reads `name`, `@name` or a pasted profile link, which names its own platform. If `chosenPlatform`
+ * is null, a handle gets the first platform whose format it matches.
+ */
+export function readProfile(
+  typed: string,
+  chosenPlatform: PlatformId | null,
+): SocialProfile | RefusalCode {
   const handle = bareHandle(typed);
   if (handle.includes('/')) return readLink(handle);
-  return PLATFORMS[platform].handle.test(handle) ? { platform, handle } : 'invalid_handle';
+  const candidates = chosenPlatform ? [chosenPlatform] : PLATFORM_IDS;
+  const platform = candidates.find((id) => PLATFORMS[id].handle.test(handle));
+  return platform ? { platform, handle } : 'invalid_handle';
 }
 
 const UNITS: Record<string, number> = { 천: 1_000, k: 1_000, 만: 10_000, m: 1_000_000 };
@@ -87,7 +96,7 @@ const ROUNDED_COUNT = /^(\d+(?:\.\d{1,2})?) ?([천k만m]) ?명?$/;
 
 /** A follower count as profiles print it: `12,000`, `1.2만`, `12K`. Null where it is ambiguous. */
 export function parseFollowers(typed: string | number): number | null {
-  const text = String(typed).normalize('NFKC').trim().toLowerCase();
+  const text = normalizeNumericInput(typed).toLowerCase();
   const [, figure, unit = ''] = WHOLE_COUNT.exec(text) ?? ROUNDED_COUNT.exec(text) ?? [];
   return figure ? Math.round(Number(figure.replaceAll(',', '')) * (UNITS[unit] ?? 1)) : null;
 }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { problem } from '../calls/refusals';
-import { countCharacters, lineField } from '../fields';
+import { countCharacters, lineField, normalizeNumericInput } from '../fields';
 import { MAX_STYLE_TAGS } from './documents';
 
 const MAX_TAG_LENGTH = 16;
@@ -28,9 +28,7 @@ export const styleTagsField = v.pipe(
 const TYPED_HEIGHT = /^(\d{3}(?:\.\d)?) ?(?:cm|센티|센치)?$/i;
 
 function parseHeight(typed: string | number | null): number | null {
-  const text = String(typed ?? '')
-    .normalize('NFKC')
-    .trim();
+  const text = normalizeNumericInput(typed ?? '');
   return text === '' ? null : Math.round(Number(TYPED_HEIGHT.exec(text)?.[1]));
 }
 

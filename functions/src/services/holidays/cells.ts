@@ -9,6 +9,7 @@ const WEEKDAY_OR_MIDNIGHT = new RegExp(
   `(?:[ (]{1,2}(?:${WEEKDAY})\\)?|[ T]0?0:00(?::00(?:\\.0+)?)?(?:Z|\\+09:00)?)$`,
   'i',
 );
+const MAX_DATE_CELL_LENGTH = 60;
 const WITH_MONTH_NAME = ['MMMM d, yyyy', 'd MMMM yyyy', 'd-MMMM-yyyy'];
 
 /** Loose on purpose: a mistyped date must be refused, not skipped as a title. */
@@ -19,6 +20,7 @@ const NO_NAME = new RegExp(`^(?:\\(?(?:${WEEKDAY})\\)?|[\\d:.]*|true|false|[yn])
 
 /** The days that a spreadsheet's cell can mean. */
 export function readingsOf(cell: string): Day[] {
+  if (cell.length > MAX_DATE_CELL_LENGTH) return [];
   const text = cell.normalize('NFKC').replace(WEEKDAY_OR_MIDNIGHT, '');
   const formats = /[a-z].*\d{4}$/i.test(text.slice(-20)) ? WITH_MONTH_NAME : [];
   const named = formats.map((format) => parse(text, format, 0)).find(isValid);
