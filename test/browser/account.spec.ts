@@ -1,11 +1,9 @@
-import type { Page } from '@playwright/test';
 import { expect, test } from '../support/browser';
-import { button, withAddress } from '../support/orderScreens';
+import { chooseFiles } from '../support/interactions';
+import { getButton, getField } from '../support/locators';
 import { photoFile } from '../support/photos';
 import { ADDRESS, unique } from '../support/samples';
 import { storedText } from '../support/signIn';
-
-const field = (page: Page, name: string) => page.getByRole('textbox', { name });
 
 test('a profile is edited, and Back asks before it loses the typing', async ({ shop, open }) => {
   const member = await shop.member();
@@ -13,18 +11,16 @@ test('a profile is edited, and Back asks before it loses the typing', async ({ s
   const page = await open('/settings', { as: member });
   await page.getByRole('button', { name: 'Edit profile' }).click();
 
-  const chooser = page.waitForEvent('filechooser');
   const upload = page.waitForResponse(/\/media$/);
-  await button(page, 'Choose photo').click();
-  await (await chooser).setFiles(await photoFile());
+  await chooseFiles(getButton(page, 'Choose photo'), await photoFile());
   await upload;
-  await field(page, 'Nickname').fill(nickname);
-  await field(page, 'Bio').fill(' 90s <b>Margiela</b> ');
+  await getField(page, 'Nickname').fill(nickname);
+  await getField(page, 'Bio').fill(' 90s <b>Margiela</b> ');
   await expect(page).toBeAccessible();
 
-  await button(page, 'Back').click();
-  await button(page.getByRole('dialog'), 'Keep editing').click();
-  await button(page, 'Save').click();
+  await getButton(page, 'Back').click();
+  await getButton(page.getByRole('dialog'), 'Keep editing').click();
+  await getButton(page, 'Save').click();
   await expect(page.getByRole('button', { name: nickname })).toBeVisible();
   expect(await shop.get('users', member.id)).toMatchObject({
     nickname,
@@ -34,25 +30,25 @@ test('a profile is edited, and Back asks before it loses the typing', async ({ s
 });
 
 test('the address book always has one default', async ({ shop, open }) => {
-  const member = await withAddress(shop, await shop.member());
+  const member = await shop.member({ address: true });
   const page = await open('/settings/addresses', { as: member });
   const theDefault = page.getByRole('listitem').filter({ hasText: 'Default' });
 
-  await button(page, 'Add address').click();
-  await field(page, 'Recipient').fill('박준');
-  await field(page, 'Phone').fill('+82 10 9876 5432');
-  await field(page, 'Postcode').fill('0478');
-  await field(page, 'Street address').fill('서울 성동구 연무장길 12');
+  await getButton(page, 'Add address').click();
+  await getField(page, 'Recipient').fill('박준');
+  await getField(page, 'Phone').fill('+82 10 9876 5432');
+  await getField(page, 'Postcode').fill('0478');
+  await getField(page, 'Street address').fill('서울 성동구 연무장길 12');
   await page.getByRole('checkbox', { name: 'Use as my default address' }).check();
-  await button(page, 'Save address').click();
-  await expect(field(page, 'Postcode')).toHaveAttribute('aria-invalid', 'true');
-  await field(page, 'Postcode').fill('０４７８２');
-  await button(page, 'Save address').click();
+  await getButton(page, 'Save address').click();
+  await expect(getField(page, 'Postcode')).toHaveAttribute('aria-invalid', 'true');
+  await getField(page, 'Postcode').fill('０４７８２');
+  await getButton(page, 'Save address').click();
 
   await expect(theDefault).toHaveText(/박준.*\(04782\).*010-9876-5432/);
   await expect(page).toBeAccessible();
-  await button(page, 'Delete address: 박준').click();
-  await button(page.getByRole('dialog'), 'Delete address').click();
+  await getButton(page, 'Delete address: 박준').click();
+  await getButton(page.getByRole('dialog'), 'Delete address').click();
   await expect(page.getByRole('listitem')).toHaveCount(1);
   await expect(theDefault).toContainText(ADDRESS.recipient);
 });
@@ -60,12 +56,12 @@ test('the address book always has one default', async ({ shop, open }) => {
 test('the language and the silenced topics reach the account', async ({ shop, open }) => {
   const member = await shop.member();
   const page = await open('/settings', { as: member });
-  await button(page, 'Notification settings').click();
+  await getButton(page, 'Notification settings').click();
   await page.getByRole('switch', { name: 'Following' }).uncheck();
   await page.getByRole('switch', { name: 'Events' }).uncheck();
   await expect(page).toBeAccessible();
 
-  await button(page, 'Back').click();
+  await getButton(page, 'Back').click();
   await page.getByRole('radio', { name: '한국어' }).check();
   await expect
     .poll(() => shop.get('accounts', member.id))
@@ -81,8 +77,8 @@ test('an account is deleted only once its order has ended', async ({ shop, open 
   const { buyer, orderId } = await shop.order('pending_payment');
   const page = await open('/settings/delete', { as: buyer });
   async function askToDelete() {
-    await button(page, 'Delete account').click();
-    await button(page, 'Delete my account').click();
+    await getButton(page, 'Delete account').click();
+    await getButton(page, 'Delete my account').click();
   }
 
   await askToDelete();

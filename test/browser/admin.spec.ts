@@ -3,6 +3,7 @@ import { readHolidays } from '@danchu/functions/services/holidays/table';
 import { deliveryJob, newNotification } from '@danchu/functions/services/notifications/notify';
 import { newJob } from '@danchu/functions/workers/jobs';
 import { expect, test } from '../support/browser';
+import { getButton } from '../support/locators';
 import { unique } from '../support/samples';
 
 test(
@@ -63,7 +64,7 @@ test('a job that keeps failing is retried, and the log says by whom', async ({ s
   await expect(card).toBeHidden();
   expect(await shop.mailsTo(member)).toMatchObject([{ subject: 'You won' }]);
 
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await getButton(page, 'Back').click();
   await page.getByRole('button', { name: 'Operator log' }).click();
   await expect(page.getByText(`Retried a job${operator.nickname}`)).toBeVisible();
 });

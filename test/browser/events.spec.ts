@@ -1,7 +1,8 @@
 import { after, DAY, type Fields } from '@danchu/domain';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/browser';
-import { button } from '../support/orderScreens';
+import { addPhotos } from '../support/interactions';
+import { getButton } from '../support/locators';
 import { photoFile } from '../support/photos';
 import { unique } from '../support/samples';
 
@@ -29,9 +30,9 @@ test('check 11: Draw entry', async ({ shop, open }) => {
   await operator.call('admin', 'saveDraw', draw);
   const page = await open(`/events/${draw.id}`, { as: member });
 
-  await button(page, 'Enter').dblclick();
+  await getButton(page, 'Enter').dblclick();
 
-  await expect(button(page, 'Entered')).toBeDisabled();
+  await expect(getButton(page, 'Entered')).toBeDisabled();
   expect(await shop.all('drawEntries', { drawId: draw.id })).toMatchObject([{ userId: member.id }]);
   await expect(page).toBeAccessible();
 });
@@ -45,12 +46,12 @@ test('Enter is disabled offline, and comes back by itself', async ({
   const draw = drawOpenFrom(await shop.now());
   await (await shop.operator()).call('admin', 'saveDraw', draw);
   const page = await open(`/events/${draw.id}`);
-  await expect(button(page, 'Enter')).toBeEnabled();
+  await expect(getButton(page, 'Enter')).toBeEnabled();
 
   await page.context().setOffline(true);
-  await expect(button(page, 'Enter')).toBeDisabled();
+  await expect(getButton(page, 'Enter')).toBeDisabled();
   await page.context().setOffline(false);
-  await expect(button(page, 'Enter')).toBeEnabled();
+  await expect(getButton(page, 'Enter')).toBeEnabled();
 });
 
 test('a draw goes from the operator’s form to the winner’s order', async ({ shop, open }) => {
@@ -62,21 +63,19 @@ test('a draw goes from the operator’s form to the winner’s order', async ({ 
   const title = `Leather bag ${unique()}`;
   const desk = await open('/admin/draws', { as: operator });
 
-  await button(desk, 'New draw').click();
-  const chooser = desk.waitForEvent('filechooser');
-  await button(desk, 'Add photos').click();
-  await (await chooser).setFiles(await photoFile({ width: 600, height: 800 }));
+  await getButton(desk, 'New draw').click();
+  await addPhotos(desk, await photoFile());
   await desk.getByLabel('Title').fill(title);
   await desk.getByLabel('Prize description').fill('New, with its dust bag.');
   await chooseMidNextMonth(desk, 'Closes');
   await expect(desk.getByRole('progressbar')).toHaveCount(0);
-  await button(desk, 'Save').click();
-  await expect(button(desk, 'Close now')).toBeVisible();
+  await getButton(desk, 'Save').click();
+  await expect(getButton(desk, 'Close now')).toBeVisible();
 
   const [{ id: drawId }] = await shop.all('draws', { title });
   await Promise.all(entrants.map((entrant) => entrant.call('events', 'enter', { drawId })));
   for (const step of ['Close now', 'Close entries', 'Run the draw', 'Pick 1 winner'])
-    await button(desk, step).click();
+    await getButton(desk, step).click();
   await expect(desk.getByRole('heading', { name: 'Who won' })).toBeVisible();
 
   const [order] = await shop.all('orders', { drawId });
@@ -89,7 +88,7 @@ test('a draw goes from the operator’s form to the winner’s order', async ({ 
   ]);
   await expect(lost.getByText('You didn’t win this time')).toBeVisible();
   await won.getByRole('button', { name: `You won ${title}` }).click();
-  await button(won, 'Open your prize order').click();
+  await getButton(won, 'Open your prize order').click();
   await expect(won).toHaveURL(new RegExp(`/orders/${order.id}$`));
   expect(order).toMatchObject({ total: 0, waitsOn: winner.id });
 });
@@ -105,20 +104,20 @@ test(
       open('/', { as: member }),
     ]);
 
-    await button(desk, 'New promotion').click();
+    await getButton(desk, 'New promotion').click();
     await desk.getByLabel('Title').fill('Spring clean');
     await desk.getByRole('radio', { name: 'Percent of the price' }).click();
     await desk.getByLabel('Percent', { exact: true }).fill('200');
     await chooseMidNextMonth(desk, 'Ends');
-    await button(desk, 'Save').click();
+    await getButton(desk, 'Save').click();
     await expect(desk.getByText('Enter a whole number from 1 to 100.')).toBeVisible();
     await expect(desk).toBeAccessible();
     await desk.getByLabel('Percent', { exact: true }).fill('20');
-    await button(desk, 'Save').click();
+    await getButton(desk, 'Save').click();
     await expect(desk.getByRole('button', { name: /Spring clean.*Running/ })).toBeVisible();
 
     await page.getByRole('button', { name: 'Spring clean 20% off coupon' }).click();
-    await button(page, 'Claim coupon').click();
+    await getButton(page, 'Claim coupon').click();
     await expect(page.getByText('It’s in your coupons')).toBeVisible();
     await expect(page).toBeAccessible();
 
@@ -129,7 +128,7 @@ test(
 
     await desk.getByRole('button', { name: 'Spring clean' }).click();
     await desk.getByRole('switch', { name: 'Switched on' }).click();
-    await button(desk, 'Save').click();
+    await getButton(desk, 'Save').click();
     await expect(desk.getByRole('button', { name: /Spring clean.*Off$/ })).toBeVisible();
   },
 );

@@ -1,15 +1,13 @@
 import { idOf, nameKeysOf } from '@danchu/domain';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/browser';
+import { getButton, getTabLink, getText } from '../support/locators';
 import type { Member } from '../support/marketplace';
-import { button, shown } from '../support/orderScreens';
 import { unique } from '../support/samples';
 
 const follow = (fan: Member, { id }: Member) =>
   fan.call('wardrobes', 'follow', { influencerId: id });
 const feedOf = (page: Page) => page.getByRole('region', { name: 'From wardrobes you follow' });
-const openTab = (page: Page, name: string) =>
-  page.getByRole('navigation').getByRole('link', { name }).click();
 
 test('check 10: Follow feed', async ({ shop, open }) => {
   const [influencer, fan] = await Promise.all([shop.influencer(), shop.member()]);
@@ -17,25 +15,25 @@ test('check 10: Follow feed', async ({ shop, open }) => {
   await shop.db.doc('users', influencer.id).update({ 'wardrobe.nameKeys': nameKeys });
   const page = await open('/influencers', { as: fan });
   await page.getByRole('textbox', { name: 'Name or handle' }).fill(influencer.nickname.slice(2));
-  await expect(button(page, /^Follow /)).toHaveCount(1);
-  await button(page, `Follow ${influencer.nickname}`).click();
+  await expect(getButton(page, /^Follow /)).toHaveCount(1);
+  await getButton(page, `Follow ${influencer.nickname}`).click();
   await expect.poll(() => shop.db.find('follows', idOf(fan.id, influencer.id))).toBeDefined();
   await expect(page).toBeAccessible();
-  await button(page, 'Back').click();
-  await expect(button(page, 'Notifications')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Notifications')).toBeVisible();
 
   const item = await shop.item(influencer, { title: `Wool coat ${unique(4)}` });
 
   const news = `New in ${influencer.nickname}’s wardrobe`;
   await expect(page.getByRole('status').getByText(news)).toBeVisible();
   await expect(feedOf(page).getByRole('group', { name: item.title })).toBeVisible();
-  await button(page, 'Notifications, 1 unread').click();
-  await expect(button(page, 'Following, 1 unread')).toBeVisible();
+  await getButton(page, 'Notifications, 1 unread').click();
+  await expect(getButton(page, 'Following, 1 unread')).toBeVisible();
   await expect(page).toBeAccessible();
-  await button(page, new RegExp(`^${news}.*Unread$`)).click();
+  await getButton(page, new RegExp(`^${news}.*Unread$`)).click();
   await expect(page).toHaveURL(`/items/${item.id}`);
-  await button(page, 'Back').click();
-  await expect(button(page, 'All')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'All')).toBeVisible();
   await expect(page.getByRole('img', { name: 'Unread' })).toHaveCount(0);
 });
 
@@ -53,9 +51,9 @@ test('with push denied, news reaches the list alone, and can all be marked read'
     .poll(() => shop.all('notifications', { userId: fan.id }))
     .toMatchObject([{ push: { body: title } }]);
 
-  await expect(button(page, 'All, 1 unread')).toBeVisible();
-  await button(page, 'Mark all read').click();
-  await expect(button(page, 'All')).toBeVisible();
+  await expect(getButton(page, 'All, 1 unread')).toBeVisible();
+  await getButton(page, 'Mark all read').click();
+  await expect(getButton(page, 'All')).toBeVisible();
   await expect(page.getByRole('img', { name: 'Unread' })).toHaveCount(0);
   // Read once: waiting for no toast would only wait one out.
   expect(await page.getByText(title).count()).toBe(1);
@@ -81,17 +79,17 @@ test('arrivals wait behind the pill once Home is scrolled, and an unfollow takes
   await expect(tiles.first()).not.toBeInViewport();
   await shop.item(influencer, { title: 'While scrolled' });
 
-  await expect(button(page, 'New items')).toBeVisible();
+  await expect(getButton(page, 'New items')).toBeVisible();
   await expect(tiles.first()).toHaveAccessibleName('At the top');
-  await button(page, 'New items').click();
+  await getButton(page, 'New items').click();
   await expect(tiles.first()).toHaveAccessibleName('While scrolled');
   await expect(tiles.first()).toBeInViewport();
-  await expect(button(page, 'New items')).toHaveCount(0);
+  await expect(getButton(page, 'New items')).toHaveCount(0);
 
-  await openTab(page, 'Following');
-  await button(page, `Following ${influencer.nickname}`).click();
-  await openTab(page, 'Home');
-  await expect(button(page, 'Events')).toBeVisible();
+  await getTabLink(page, 'Following').click();
+  await getButton(page, `Following ${influencer.nickname}`).click();
+  await getTabLink(page, 'Home').click();
+  await expect(getButton(page, 'Events')).toBeVisible();
   await expect(feedOf(page)).toHaveCount(0);
 });
 
@@ -101,18 +99,18 @@ test('Following marks what is new until it has been seen, and mutes', async ({ s
   await follow(fan, influencer);
   await shop.item(influencer);
   const page = await open('/following', { as: fan, push: 'denied' });
-  await expect(shown(page, '1 new')).toBeVisible();
+  await expect(getText(page, '1 new')).toBeVisible();
   await expect(page).toBeAccessible();
 
-  await button(page, `Mute ${influencer.nickname}`).click();
-  await expect(button(page, `Unmute ${influencer.nickname}`)).toBeVisible();
-  await openTab(page, 'Home');
+  await getButton(page, `Mute ${influencer.nickname}`).click();
+  await expect(getButton(page, `Unmute ${influencer.nickname}`)).toBeVisible();
+  await getTabLink(page, 'Home').click();
   await expect(feedOf(page).getByRole('group')).toHaveCount(2);
-  await openTab(page, 'Following');
+  await getTabLink(page, 'Following').click();
 
-  await expect(shown(page, /^Updated /)).toBeVisible();
-  await expect(shown(page, 'New')).toHaveCount(0);
-  await expect(button(page, `Unmute ${influencer.nickname}`)).toBeVisible();
+  await expect(getText(page, /^Updated /)).toBeVisible();
+  await expect(getText(page, 'New')).toHaveCount(0);
+  await expect(getButton(page, `Unmute ${influencer.nickname}`)).toBeVisible();
 });
 
 test('a follow shows at once, and rolls back when it is refused', async ({ shop, open }) => {
@@ -124,12 +122,12 @@ test('a follow shows at once, and rolls back when it is refused', async ({ shop,
   const held = new Promise<void>((resolve) => (answer = resolve));
   await page.route('**/asia-northeast3/wardrobes', (route) => held.then(() => route.continue()));
 
-  await button(page, `Follow ${influencer.nickname}`).click();
-  await expect(button(page, `Following ${influencer.nickname}`)).toBeVisible();
-  await expect(shown(page, '1 follower')).toBeVisible();
+  await getButton(page, `Follow ${influencer.nickname}`).click();
+  await expect(getButton(page, `Following ${influencer.nickname}`)).toBeVisible();
+  await expect(getText(page, '1 follower')).toBeVisible();
   answer();
 
   await expect(page.getByText('You can follow up to 500 influencers.')).toBeVisible();
-  await expect(button(page, `Follow ${influencer.nickname}`)).toBeVisible();
-  await expect(shown(page, '0 followers')).toBeVisible();
+  await expect(getButton(page, `Follow ${influencer.nickname}`)).toBeVisible();
+  await expect(getText(page, '0 followers')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/browser';
+import { getTabLink } from '../support/locators';
 import { unique } from '../support/samples';
 import { chooseNickname, signInByCode } from '../support/signIn';
 
@@ -13,7 +14,7 @@ test('check 1: Empty start', { tag: '@alone' }, async ({ shop, open }) => {
   await page.getByRole('button', { name: 'Sell the first item' }).click();
   await expect(page).toHaveURL(/\/sell$/);
 
-  await page.getByRole('navigation').getByRole('link', { name: 'Home' }).click();
+  await getTabLink(page, 'Home').click();
   const { title } = await shop.item(await shop.member(), { category: 'luxury' });
   await expect(page.getByRole('group', { name: title })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'No items yet' })).toBeHidden();

@@ -1,9 +1,8 @@
 import { paths } from '@danchu/domain';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/browser';
-import { button, shown } from '../support/orderScreens';
+import { getButton, getTabLink, getText } from '../support/locators';
 import { unique } from '../support/samples';
-import { tab } from '../support/signIn';
 
 const banner = (page: Page) => page.getByText('Offline', { exact: true });
 
@@ -12,23 +11,23 @@ test.beforeEach(({ allowConsole }) => allowConsole(/net::ERR_/));
 test('check 12: Offline', async ({ shop, open }) => {
   const [seller, buyer] = await Promise.all([shop.member(), shop.member()]);
   const [seen, unseen] = await shop.items(seller, 2, () => ({ title: `Coat ${unique()}` }));
-  const page = await open(paths.wardrobe(seller.id), { as: buyer });
-  await shown(page, seen.title).click();
-  await expect(button(page, 'Buy')).toBeEnabled();
-  await button(page, 'Back').click();
+  const page = await open(paths.wardrobe(seller.id), { as: buyer, newContext: true });
+  await getText(page, seen.title).click();
+  await expect(getButton(page, 'Buy')).toBeEnabled();
+  await getButton(page, 'Back').click();
 
   await page.context().setOffline(true);
-  await shown(page, unseen.title).click();
+  await getText(page, unseen.title).click();
   await expect(page.getByRole('heading', { name: unseen.title })).toBeVisible();
   await expect(banner(page)).toBeVisible();
-  await expect(button(page, 'Buy')).toBeDisabled();
+  await expect(getButton(page, 'Buy')).toBeDisabled();
   await expect(page).toBeAccessible();
 
   await seller.call('items', 'edit', { itemId: unseen.id, price: 42_000 });
   await page.context().setOffline(false);
   await expect(banner(page)).toBeHidden();
-  await expect(shown(page, '₩42,000')).toBeVisible();
-  await expect(button(page, 'Buy')).toBeEnabled();
+  await expect(getText(page, '₩42,000')).toBeVisible();
+  await expect(getButton(page, 'Buy')).toBeEnabled();
 });
 
 test('the feed, an item and my orders outlast a cold start with no backend', async ({
@@ -41,32 +40,32 @@ test('the feed, an item and my orders outlast a cold start with no backend', asy
   await bought.buyer.call('wardrobes', 'follow', { influencerId: influencer.id });
   const page = await open(paths.item(piece.id), { as: bought.buyer });
   const feed = page.getByRole('region');
-  await expect(shown(page, influencer.nickname)).toBeVisible();
-  await button(page, 'Back').click();
+  await expect(getText(page, influencer.nickname)).toBeVisible();
+  await getButton(page, 'Back').click();
   await expect(feed.getByRole('group', { name: piece.title })).toBeVisible();
-  await tab(page, 'My').click();
-  await expect(shown(page, bought.item.title)).toBeVisible();
+  await getTabLink(page, 'My').click();
+  await expect(getText(page, bought.item.title)).toBeVisible();
 
   const isBackend = (url: URL) => Number(url.port) !== shop.ports.app;
   await page.route(isBackend, (route) => route.abort());
   await page.goto(paths.item(piece.id));
   await expect(banner(page)).toBeVisible();
   await expect(page.getByRole('heading', { name: piece.title })).toBeVisible();
-  await expect(shown(page, influencer.nickname)).toBeVisible();
-  await button(page, 'Back').click();
+  await expect(getText(page, influencer.nickname)).toBeVisible();
+  await getButton(page, 'Back').click();
   await expect(feed.getByRole('group', { name: piece.title })).toBeVisible();
-  await tab(page, 'Sell').click();
-  await expect(button(page, 'Publish')).toBeDisabled();
-  await tab(page, 'My').click();
-  await shown(page, bought.item.title).click();
-  await expect(shown(page, bought.parcel.trackingNo)).toBeVisible();
-  await expect(button(page, 'Confirm purchase')).toBeDisabled();
+  await getTabLink(page, 'Sell').click();
+  await expect(getButton(page, 'Publish')).toBeDisabled();
+  await getTabLink(page, 'My').click();
+  await getText(page, bought.item.title).click();
+  await expect(getText(page, bought.parcel.trackingNo)).toBeVisible();
+  await expect(getButton(page, 'Confirm purchase')).toBeDisabled();
 
   await page.unroute(isBackend);
   await expect(banner(page)).toBeHidden();
-  await expect(button(page, 'Confirm purchase')).toBeEnabled();
+  await expect(getButton(page, 'Confirm purchase')).toBeEnabled();
   await bought.buyer.call('orders', 'confirm', { orderId: bought.orderId });
-  await expect(button(page, 'Confirm purchase')).toBeHidden();
+  await expect(getButton(page, 'Confirm purchase')).toBeHidden();
 });
 
 test('a save that found no connection keeps the typing, and is not sent later', async ({
@@ -81,14 +80,14 @@ test('a save that found no connection keeps the typing, and is not sent later', 
 
   const isFirestore = (url: URL) => Number(url.port) === shop.ports.firestore;
   await page.route(isFirestore, (route) => route.abort());
-  await button(page, 'Save').click();
+  await getButton(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText('connection');
   await expect(bio).toHaveValue('Typed in a tunnel');
   await page.unroute(isFirestore);
 
   // A queued write would reach the server ahead of this later one.
-  await button(page, 'Back').click();
-  await button(page, 'Discard').click();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Discard').click();
   await page.getByRole('radio', { name: '한국어' }).check();
   await expect.poll(() => shop.get('accounts', member.id)).toMatchObject({ locale: 'ko' });
   expect((await shop.get('users', member.id)).bio).toBe('');

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/browser';
-import { button } from '../support/orderScreens';
+import { getButton } from '../support/locators';
 import { unique } from '../support/samples';
 
 const expectTiles = (page: Page, ...titles: string[]) =>
@@ -32,7 +32,7 @@ test('search by text, under each sort and every filter', async ({ shop, open }) 
   await expectTiles(page, '스카프', 'Sold.*머플러', '재킷');
   await expect(page).toBeAccessible();
 
-  await button(page, 'Filters').click();
+  await getButton(page, 'Filters').click();
   const sheet = page.getByRole('dialog', { name: 'Filters' });
   await sheet.getByRole('switch', { name: 'Available only' }).click();
   await sheet.getByRole('radio', { name: 'Luxury' }).click();
@@ -42,18 +42,18 @@ test('search by text, under each sort and every filter', async ({ shop, open }) 
   await sheet.getByRole('textbox', { name: 'Size' }).fill('프리');
   await sheet.getByRole('textbox', { name: 'Minimum price' }).fill('50,000원');
   await sheet.getByRole('textbox', { name: 'Maximum price' }).fill('5000');
-  await button(page, 'Show items').click();
+  await getButton(page, 'Show items').click();
   await expect(sheet.getByRole('alert')).toHaveText('This is below the minimum price.');
   await expect(page).toBeAccessible();
   await sheet.getByRole('textbox', { name: 'Maximum price' }).fill('500000');
-  await button(page, 'Show items').click();
+  await getButton(page, 'Show items').click();
   await expectTiles(page, '스카프');
 
   await page.reload();
-  await expect(button(page, 'Filters 6')).toBeVisible();
+  await expect(getButton(page, 'Filters 6')).toBeVisible();
   await expectTiles(page, '스카프');
-  await button(page, 'Clear text').click();
-  await button(page, word).click();
+  await getButton(page, 'Clear text').click();
+  await getButton(page, word).click();
   await expect(box).toHaveValue(word);
 });
 
@@ -62,6 +62,6 @@ test('no result offers to drop a filter', async ({ shop, open }) => {
   const page = await open(`/search?text=${title}&size=XL&category=vintage`);
 
   await expect(page.getByRole('heading', { name: 'No results' })).toBeVisible();
-  await button(page, 'Remove filter: Size XL').last().click();
+  await getButton(page, 'Remove filter: Size XL').last().click();
   await expectTiles(page, title);
 });

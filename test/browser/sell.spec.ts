@@ -1,7 +1,9 @@
 import { expect, test } from '../support/browser';
+import { addPhotos, submitSearch } from '../support/interactions';
+import { getButton, getField, getTabLink } from '../support/locators';
 import { photoFile } from '../support/photos';
 import { unique } from '../support/samples';
-import { addPhotos, describeItem, field, publish, uploadedPhotos } from '../support/sellForm';
+import { describeItem, publish, uploadedPhotos } from '../support/sellForm';
 
 test('check 2: Publish', async ({ shop, open }) => {
   const page = await open('/sell', { as: await shop.member() });
@@ -23,10 +25,9 @@ test('check 2: Publish', async ({ shop, open }) => {
   expect(item.photoKeys).toHaveLength(3);
 
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect(field(page, 'Title')).toBeEmpty();
-  await page.getByRole('navigation').getByRole('link', { name: 'Search' }).click();
-  await page.getByRole('searchbox').fill(title);
-  await page.getByRole('searchbox').press('Enter');
+  await expect(getField(page, 'Title')).toBeEmpty();
+  await getTabLink(page, 'Search').click();
+  await submitSearch(page, title);
   await expect(page.getByRole('button', { name: title }).first()).toBeVisible();
 });
 
@@ -46,11 +47,11 @@ test('a draft survives a restart, with its photos’ order and its evidence', as
   await sheet.getByRole('button', { name: 'Make cover' }).click();
   await sheet.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('button', { name: 'Measurements' }).click();
-  await field(page, 'Chest').fill('54.5');
+  await getField(page, 'Chest').fill('54.5');
 
   await page.reload();
-  await expect(field(page, 'Title')).toHaveValue('버버리 트렌치코트');
-  await expect(field(page, 'Chest')).toHaveValue('54.5');
+  await expect(getField(page, 'Title')).toHaveValue('버버리 트렌치코트');
+  await expect(getField(page, 'Chest')).toHaveValue('54.5');
   await expect(uploadedPhotos(page)).toHaveCount(2);
 
   const { evidence, photoKeys, thumbnailKey } = await shop.get('items', await publish(page));
@@ -61,7 +62,7 @@ test('a draft survives a restart, with its photos’ order and its evidence', as
   expect(thumbnailKey).not.toBeNull();
 
   await page.goto('/sell');
-  await expect(field(page, 'Title')).toBeEmpty();
+  await expect(getField(page, 'Title')).toBeEmpty();
 });
 
 test('a publish whose answer is lost makes one item, with what was changed since', async ({
@@ -77,9 +78,9 @@ test('a publish whose answer is lost makes one item, with what was changed since
   await expect(uploadedPhotos(page)).toHaveCount(1);
 
   await page.route('**/items', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await page.getByRole('button', { name: 'Publish', exact: true }).click();
+  await getButton(page, 'Publish').click();
   await expect(page.getByRole('alert')).toContainText('isn’t answering');
-  await field(page, 'Price').fill('90000');
+  await getField(page, 'Price').fill('90000');
   await publish(page);
 
   expect(await shop.all('items', { sellerId: seller.id })).toMatchObject([{ price: 90_000 }]);
@@ -96,24 +97,24 @@ test('a seller edits a listing, is asked before losing a change, and deletes it'
   const save = page.getByRole('button', { name: 'Save changes' });
 
   await edit.click();
-  await field(page, 'Price').fill('4.5만');
+  await getField(page, 'Price').fill('4.5만');
   await save.click();
   await expect(page.getByRole('alert')).toHaveText('Enter whole won in digits, such as 35,000.');
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Keep editing' }).click();
-  await field(page, 'Price').fill('45000');
+  await getField(page, 'Price').fill('45000');
   await page.getByRole('button', { name: 'Where it came from' }).click();
-  await field(page, 'Year bought').fill('2150');
+  await getField(page, 'Year bought').fill('2150');
   await page.getByRole('button', { name: 'Where it came from' }).click();
   await save.click();
-  await expect(field(page, 'Year bought')).toHaveAttribute('aria-invalid', 'true');
-  await field(page, 'Year bought').fill('2015');
+  await expect(getField(page, 'Year bought')).toHaveAttribute('aria-invalid', 'true');
+  await getField(page, 'Year bought').fill('2015');
   await save.click();
   await expect(page.getByRole('button', { name: '₩45,000' })).toBeVisible();
   await expect(page).toBeAccessible();
 
   await edit.click();
-  await field(page, 'Title').fill('An edit that deleting need not ask about');
+  await getField(page, 'Title').fill('An edit that deleting need not ask about');
   await page.getByRole('button', { name: 'Delete item' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Delete item' }).click();
   await expect(page.getByText('Nothing on sale')).toBeVisible();
@@ -122,7 +123,7 @@ test('a seller edits a listing, is asked before losing a change, and deletes it'
 test('with an order, only the description can change', async ({ shop, open }) => {
   const { item, seller } = await shop.order('paid');
   const page = await open(`/items/${item.id}/edit`, { as: seller });
-  await field(page, 'Description').fill('A spare button is in the pocket.');
+  await getField(page, 'Description').fill('A spare button is in the pocket.');
   await expect(page.getByRole('textbox')).toHaveCount(1);
   await expect(page.getByRole('button', { name: 'Delete item' })).toBeHidden();
   await page.getByRole('button', { name: 'Save changes' }).click();

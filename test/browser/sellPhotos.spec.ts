@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { expect, test } from '../support/browser';
+import { addPhotos } from '../support/interactions';
+import { getButton, getField } from '../support/locators';
 import { photoFile } from '../support/photos';
-import { addPhotos, describeItem, field, publish, uploadedPhotos } from '../support/sellForm';
+import { describeItem, publish, uploadedPhotos } from '../support/sellForm';
 import type { StackShop } from '../support/stackShop';
 
 const smallPhotos = (count: number) =>
@@ -41,7 +43,7 @@ test('a failed upload holds Publish back until that photo is retried', async ({
   await addPhotos(page, await smallPhotos(2));
   await expect(uploadedPhotos(page)).toHaveCount(1);
 
-  await page.getByRole('button', { name: 'Publish', exact: true }).click();
+  await getButton(page, 'Publish').click();
   await expect(page.getByRole('alert')).toHaveText(
     'A photo didn’t upload. Try it again or remove it.',
   );
@@ -56,7 +58,7 @@ test('a file that is no picture gets a message and costs none of the form', asyn
   open,
 }) => {
   const page = await open('/sell', { as: await shop.member() });
-  await field(page, 'Title').fill('Wool coat');
+  await getField(page, 'Title').fill('Wool coat');
   const buffer = Buffer.from('Not a picture');
 
   await addPhotos(page, { name: 'notes.txt', mimeType: 'text/plain', buffer });
@@ -67,7 +69,7 @@ test('a file that is no picture gets a message and costs none of the form', asyn
   ]);
   await expect(uploadedPhotos(page)).toHaveCount(1);
   await expect(page.getByRole('alert')).toContainText('That file is not a picture');
-  await expect(field(page, 'Title')).toHaveValue('Wool coat');
+  await expect(getField(page, 'Title')).toHaveValue('Wool coat');
 });
 
 test('a camera photo is stored upright at 1500×2000 without EXIF, and a cut-out as it is', async ({

@@ -1,13 +1,13 @@
 import { paths } from '@danchu/domain';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/browser';
-import { button } from '../support/orderScreens';
+import { getButton, getTabLink } from '../support/locators';
 import { unique } from '../support/samples';
-import { askForCode, chooseNickname, signInByCode, storedText, tab } from '../support/signIn';
+import { askForCode, chooseNickname, signInByCode, storedText } from '../support/signIn';
 
 async function openProvider(page: Page, provider: string) {
   const popup = page.waitForEvent('popup');
-  await button(page, `Continue with ${provider}`).click();
+  await getButton(page, `Continue with ${provider}`).click();
   return popup;
 }
 
@@ -18,8 +18,8 @@ test('Buy tapped signed out leads through a code and a nickname to Checkout', as
   const seller = await shop.member();
   const item = await shop.item(seller);
   const page = await open(paths.item(item.id));
-  await button(page, 'Buy').click();
-  await expect(button(page, 'Send me a code')).toBeVisible();
+  await getButton(page, 'Buy').click();
+  await expect(getButton(page, 'Send me a code')).toBeVisible();
   await expect(page).toBeAccessible();
 
   const code = await askForCode(page, shop, `${unique()}@Danchu.test `);
@@ -44,13 +44,13 @@ for (const provider of ['Google', 'Apple']) {
   test(`${provider} opens the account that has the same address`, async ({ shop, open }) => {
     const member = await shop.member();
     const page = await open('/settings/profile');
-    await button(page, 'Sign in').click();
+    await getButton(page, 'Sign in').click();
     await (await openProvider(page, provider)).getByRole('link', { name: 'Cancel' }).click();
 
     const popup = await openProvider(page, provider);
     await expect(page.getByRole('alert')).toBeHidden();
     await popup.getByLabel('E-mail address').fill(member.email);
-    await button(popup, 'Continue').click();
+    await getButton(popup, 'Continue').click();
     await expect(page.getByRole('textbox', { name: 'Nickname' })).toHaveValue(member.nickname);
   });
 }
@@ -68,7 +68,7 @@ test('when Auth cannot be reached, Sign-in says so and the same code still works
   await signInByCode(page, shop, member.email);
   await expect(page.getByRole('alert')).toContainText('connection');
   await expect(page).toHaveURL('/sign-in');
-  await button(page, 'Sign in').click();
+  await getButton(page, 'Sign in').click();
   await expect(page).toHaveURL('/');
 });
 
@@ -81,18 +81,18 @@ test('a session survives a restart, and sign-out leaves nothing of it on the dev
   });
   const page = await open('/sign-in');
   await signInByCode(page, shop, buyer.email);
-  await tab(page, 'My').click();
+  await getTabLink(page, 'My').click();
   await expect(page).toHaveURL('/my');
   await page.reload();
   await expect(page.getByText(item.title)).toBeVisible();
   await expect.poll(() => storedText(page)).toContain(orderId);
 
-  await button(page, 'Settings').click();
-  await button(page, 'Sign out').click();
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Sign out').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(page).toHaveURL('/');
-  await tab(page, 'My').click();
-  await expect(button(page, 'Sign in')).toBeVisible();
+  await getTabLink(page, 'My').click();
+  await expect(getButton(page, 'Sign in')).toBeVisible();
   expect(await storedText(page)).not.toMatch(
     new RegExp(`${buyer.id}|${buyer.email}|addressSnapshot`),
   );

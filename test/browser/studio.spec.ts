@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from '../support/browser';
+import { selectOption } from '../support/interactions';
 import { ADDRESS } from '../support/samples';
 
 test('an influencer exports the addresses, then ships one parcel after another', async ({
@@ -30,9 +31,7 @@ test('an influencer exports the addresses, then ships one parcel after another',
   ]);
 
   const number = page.getByRole('textbox', { name: 'Tracking number' });
-  await page.getByRole('button', { name: /^Carrier/ }).click();
-  await page.getByRole('radio', { name: 'Lotte' }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await selectOption(page, 'Carrier', 'Lotte');
   await number.fill('1111-2222-3333');
   await number.press('Enter');
 

@@ -1,12 +1,10 @@
 import { availability } from '@danchu/domain';
-import type { Page } from '@playwright/test';
 import { expect, test } from '../support/browser';
-import { button, shown } from '../support/orderScreens';
+import { chooseFiles } from '../support/interactions';
+import { getButton, getField, getText, getTile } from '../support/locators';
 import { photoFile } from '../support/photos';
 import { unique } from '../support/samples';
 import { chooseNickname, signInByCode } from '../support/signIn';
-
-const tile = (page: Page, name: string | RegExp) => page.getByRole('group', { name, exact: true });
 
 test.describe('a shared link, opened signed out', () => {
   test('Follow leads a newcomer through sign-in and is finished on return', async ({
@@ -16,21 +14,21 @@ test.describe('a shared link, opened signed out', () => {
     const influencer = await shop.influencer();
     const { title } = await shop.item(influencer);
     const page = await open(`/wardrobes/${influencer.id}`);
-    await expect(tile(page, title)).toBeVisible();
+    await expect(getTile(page, title)).toBeVisible();
     await expect(page).toHaveTitle(new RegExp(`${influencer.nickname}’s wardrobe`));
     await expect(page).toBeAccessible();
 
-    await button(page, `Follow ${influencer.nickname}`).click();
+    await getButton(page, `Follow ${influencer.nickname}`).click();
     await signInByCode(page, shop, `${unique()}@danchu.test`);
     await chooseNickname(page, `n${unique()}`);
 
-    await expect(button(page, `Following ${influencer.nickname}`)).toBeVisible();
+    await expect(getButton(page, `Following ${influencer.nickname}`)).toBeVisible();
     await expect.poll(() => shop.get('users', influencer.id)).toMatchObject({ followerCount: 1 });
-    await expect(shown(page, '1 follower')).toBeVisible();
-    await expect(button(page, `Mute ${influencer.nickname}`)).toBeEnabled();
+    await expect(getText(page, '1 follower')).toBeVisible();
+    await expect(getButton(page, `Mute ${influencer.nickname}`)).toBeEnabled();
 
     await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
-    await button(page, 'Share').click();
+    await getButton(page, 'Share').click();
     await expect(page.getByText('Link copied')).toBeVisible();
     await expect(page).toHaveURL(await page.evaluate(() => navigator.clipboard.readText()));
   });
@@ -40,14 +38,17 @@ test.describe('a shared link, opened signed out', () => {
     const item = await shop.item(seller);
     const page = await open(`/wardrobes/${seller.id}`);
 
-    await button(tile(page, item.title), 'Like').click();
+    await getButton(getTile(page, item.title), 'Like').click();
     await signInByCode(page, shop, visitor.email);
 
-    await expect(button(tile(page, item.title), 'Like')).toHaveAttribute('aria-pressed', 'true');
+    await expect(getButton(getTile(page, item.title), 'Like')).toHaveAttribute(
+      'aria-pressed',
+      'true',
+    );
     await expect
       .poll(() => shop.all('likes', { itemId: item.id }))
       .toMatchObject([{ userId: visitor.id }]);
-    await expect(button(page, /^Follow /)).toHaveCount(0);
+    await expect(getButton(page, /^Follow /)).toHaveCount(0);
   });
 
   test('so is Buy', async ({ shop, open }) => {
@@ -55,8 +56,8 @@ test.describe('a shared link, opened signed out', () => {
     const item = await shop.item(influencer);
     const page = await open(`/wardrobes/${influencer.id}`);
 
-    await tile(page, item.title).click();
-    await button(page, 'Buy').click();
+    await getTile(page, item.title).click();
+    await getButton(page, 'Buy').click();
     await signInByCode(page, shop, visitor.email);
 
     await expect(page.getByRole('heading', { name: 'Checkout' })).toBeVisible();
@@ -79,7 +80,7 @@ test('a long wardrobe counts, narrows, sorts and pages, with a far pin first', a
   }));
   await owner.call('wardrobes', 'pin', { itemId: pieces[29].id, pinned: true });
   const page = await open(`/wardrobes/${owner.id}`);
-  const tiles = tile(page, /^Piece/);
+  const tiles = getTile(page, /^Piece/);
   const topLeft = () =>
     tiles.evaluateAll((all) => {
       const placeOf = (each: Element) =>
@@ -89,16 +90,16 @@ test('a long wardrobe counts, narrows, sorts and pages, with a far pin first', a
   await expect(page.getByRole('tab', { name: 'Available 30' })).toBeVisible();
   await expect.poll(topLeft).toBe('Piece 29');
 
-  await button(page, 'Luxury').click();
+  await getButton(page, 'Luxury').click();
   await expect(tiles).toHaveText([/Piece 3/]);
-  await button(page, 'Size M').click();
-  await button(page, 'Clear filters').click();
-  await button(page, 'Other size').click();
+  await getButton(page, 'Size M').click();
+  await getButton(page, 'Clear filters').click();
+  await getButton(page, 'Other size').click();
   await page.getByRole('textbox', { name: 'Size' }).fill('245mm');
-  await button(page.getByRole('dialog'), '245').click();
+  await getButton(page.getByRole('dialog'), '245').click();
   await expect(tiles).toHaveText([/Piece 27/]);
-  await button(page, 'Size 245').click();
-  await button(page, /: Newest$/).click();
+  await getButton(page, 'Size 245').click();
+  await getButton(page, /: Newest$/).click();
   await page.getByRole('radio', { name: 'Lowest price' }).click();
   await expect.poll(topLeft).toBe('Piece 27');
 
@@ -109,7 +110,7 @@ test('a long wardrobe counts, narrows, sorts and pages, with a far pin first', a
   await expect(page.getByRole('heading', { name: 'No reviews yet' })).toBeVisible();
   await page.getByRole('tab', { name: 'Available 29' }).click();
   await expect
-    .poll(() => page.mouse.wheel(0, 2_000).then(() => tile(page, 'Piece 28').count()))
+    .poll(() => page.mouse.wheel(0, 2_000).then(() => getTile(page, 'Piece 28').count()))
     .toBe(1);
 });
 
@@ -118,40 +119,37 @@ test('the owner edits the wardrobe in place', async ({ shop, open }) => {
   const { title } = await shop.item(owner);
   const page = await open(`/wardrobes/${owner.id}`, { as: owner });
   const sheet = page.getByRole('dialog');
-  const field = (name: string) => sheet.getByRole('textbox', { name });
 
-  await button(page, 'Edit wardrobe').click();
-  await field('Bio').fill('오래 입을 옷만 골라요');
-  await field('Style tags').fill('#미니멀 #90s');
-  await field('Height').fill('1.68');
-  await field('Shoes').fill('240');
-  await button(sheet, 'Save').click();
+  await getButton(page, 'Edit wardrobe').click();
+  await getField(sheet, 'Bio').fill('오래 입을 옷만 골라요');
+  await getField(sheet, 'Style tags').fill('#미니멀 #90s');
+  await getField(sheet, 'Height').fill('1.68');
+  await getField(sheet, 'Shoes').fill('240');
+  await getButton(sheet, 'Save').click();
   await expect(sheet.getByText('Enter a height in centimetres')).toBeVisible();
   await expect(page).toBeAccessible();
-  await button(sheet, 'Close').click();
-  await button(page, 'Edit wardrobe').click();
-  await field('Height').fill('168cm');
-  await button(sheet, 'Save').click();
+  await getButton(sheet, 'Close').click();
+  await getButton(page, 'Edit wardrobe').click();
+  await getField(sheet, 'Height').fill('168cm');
+  await getButton(sheet, 'Save').click();
   await expect(sheet).toHaveCount(0);
-  await expect(shown(page, '오래 입을 옷만 골라요')).toBeVisible();
-  await expect(shown(page, '#90s')).toBeVisible();
+  await expect(getText(page, '오래 입을 옷만 골라요')).toBeVisible();
+  await expect(getText(page, '#90s')).toBeVisible();
   await expect(page.getByRole('group', { name: 'Height and usual sizes' })).toHaveText(
     'Height168 cmShoes240',
   );
 
   for (const change of ['Change cover photo', 'Change profile photo']) {
-    await button(page, change).click();
-    const [chooser] = await Promise.all([
-      page.waitForEvent('filechooser'),
-      button(sheet, /^Choose/).click(),
-    ]);
-    await Promise.all([page.waitForResponse('**/media'), chooser.setFiles(await photoFile())]);
+    await getButton(page, change).click();
+    const upload = page.waitForResponse('**/media');
+    await chooseFiles(getButton(sheet, /^Choose/), await photoFile());
+    await upload;
     await expect(sheet.getByRole('progressbar')).toHaveCount(0);
-    await button(sheet, 'Save').click();
+    await getButton(sheet, 'Save').click();
     await expect(sheet).toHaveCount(0);
   }
-  await button(tile(page, title), 'Pin to the front').click();
-  await expect(button(tile(page, title), 'Unpin')).toBeVisible();
+  await getButton(getTile(page, title), 'Pin to the front').click();
+  await expect(getButton(getTile(page, title), 'Unpin')).toBeVisible();
   const ownPhoto = expect.stringMatching(`^${owner.id}/`);
   expect(await shop.get('users', owner.id)).toMatchObject({
     avatarKey: ownPhoto,

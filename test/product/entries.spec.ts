@@ -12,7 +12,7 @@ import { scratchPlace } from '@danchu/dev/src/runner/places';
 import { Processes } from '@danchu/dev/src/runner/processes';
 import { Inbox } from '@danchu/dev/src/standIns/inbox';
 import { expect, test } from '../support/browser';
-import { button, shown, withAddress } from '../support/orderScreens';
+import { getButton, getText } from '../support/locators';
 import { productPorts as ports } from '../support/ports';
 import { newBankAccount } from '../support/samples';
 import { chooseNickname, signInByCode } from '../support/signIn';
@@ -44,8 +44,8 @@ test('a code arrives by the SMTP server in the settings, and Sell says what it l
   open,
 }) => {
   const page = await open('/sign-in');
-  await expect(button(page, 'Send me a code')).toBeVisible();
-  await expect(button(page, 'Operator')).toBeHidden();
+  await expect(getButton(page, 'Send me a code')).toBeVisible();
+  await expect(getButton(page, 'Operator')).toBeHidden();
   await signInByCode(
     page,
     { mailsTo: async ({ email }) => smtp.to(email) },
@@ -55,20 +55,20 @@ test('a code arrives by the SMTP server in the settings, and Sell says what it l
   await expect(page).not.toHaveURL(/sign-in/);
 
   await page.goto('/sell');
-  await expect(shown(page, /Photo storage is not connected yet/)).toBeVisible();
+  await expect(getText(page, /Photo storage is not connected yet/)).toBeVisible();
 });
 
 test('browsing and Buy work, and Pay says that no gateway is connected', async ({ shop, open }) => {
   const [seller, buyer] = await Promise.all([shop.member(), shop.member()]);
   const item = await shop.item(seller, { photoKeys: [`${seller.id}/photo.jpg`] });
-  await withAddress(shop, buyer);
+  await shop.addAddress(buyer);
 
   const page = await open('/search', { as: buyer });
-  await shown(page, item.title).click();
-  await button(page, 'Buy').click();
-  await button(page, /^Pay/).click();
+  await getText(page, item.title).click();
+  await getButton(page, 'Buy').click();
+  await getButton(page, /^Pay/).click();
 
-  await expect(shown(page, 'Payments are not connected yet.')).toBeVisible();
+  await expect(getText(page, 'Payments are not connected yet.')).toBeVisible();
   expect(await shop.all('orders')).toMatchObject([{ itemId: item.id, state: 'pending_payment' }]);
   expect(await shop.all('payments')).toEqual([]);
 });

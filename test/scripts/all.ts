@@ -1,24 +1,41 @@
-// `npm test`. The layers of one stage run side by side, because each keeps only one core busy.
+// `npm test`. Two queues of layers run concurrently, so that neither of two cores is idle while a
+// stack starts or a serial test waits.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createInterface } from 'node:readline';
 
-const STAGES = [
-  ['lint', 'types'],
-  ['unit', 'screen'],
-  ['emulated'],
-  ['browser'],
-  ['indexes', 'product'],
+const QUEUES = [
+  // `indexes` reads the queries that `emulated` and `browser` recorded.
+  ['emulated', 'browser', 'indexes'],
+  ['lint', 'types', 'unit', 'screen', 'product'],
 ];
 
-async function run(layer: string) {
+// Babel, ESLint and TypeScript allocate many short-lived objects, and a larger young generation
+// shortens their garbage collection.
+const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+
+async function runLayer(layer: string) {
   const startedAt = performance.now();
-  const [code] = await once(spawn('npm', ['run', `test:${layer}`], { stdio: 'inherit' }), 'exit');
-  return { layer, passed: code === 0, seconds: Math.round((performance.now() - startedAt) / 1000) };
+  const child = spawn('npm', ['run', '--silent', `test:${layer}`], {
+    env: { ...process.env, NODE_OPTIONS },
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  for (const input of [child.stdout, child.stderr]) {
+    createInterface({ input }).on('line', (line) => console.log(`${layer.padEnd(8)} | ${line}`));
+  }
+  const [exitCode] = await once(child, 'close');
+  const seconds = Math.round((performance.now() - startedAt) / 1000);
+  return { layer, passed: exitCode === 0, seconds };
+}
+
+async function runQueue(layers: string[]) {
+  const results = [];
+  for (const layer of layers) results.push(await runLayer(layer));
+  return results;
 }
 
 async function main() {
-  const results = [];
-  for (const layers of STAGES) results.push(...(await Promise.all(layers.map(run))));
+  const results = (await Promise.all(QUEUES.map(runQueue))).flat();
   console.table(results);
   if (results.some(({ passed }) => !passed)) process.exitCode = 1;
 }

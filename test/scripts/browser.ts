@@ -5,6 +5,7 @@ import { exportAndServe } from '@danchu/dev/src/runner/expo';
 import { scratchPlace } from '@danchu/dev/src/runner/places';
 import { runStack } from '@danchu/dev/src/runner/run';
 import { forgetIndexUsage } from '../support/indexUsage';
+import { setShortRunJvmOptions } from '../support/jvmOptions';
 import { browserPorts, runningStackAt } from '../support/ports';
 
 async function playwright(flags: string[], output: 'inherit' | 'ignore' = 'inherit') {
@@ -19,13 +20,16 @@ async function playwright(flags: string[], output: 'inherit' | 'ignore' = 'inher
 }
 
 async function main() {
-  if (!(await playwright(['--list'], 'ignore'))) {
+  // A filter that matches no test fails before the stack starts.
+  const hasFilter = process.argv.length > 2;
+  if (hasFilter && !(await playwright(['--list'], 'ignore'))) {
     await playwright(['--list']);
     process.exit(1);
   }
   // A run that a signal cuts short has not passed.
   process.exitCode = 1;
   if (!runningStackAt) await forgetIndexUsage('browser');
+  setShortRunJvmOptions();
   const place = scratchPlace(browserPorts.app);
   const stack = runningStackAt
     ? null

@@ -1,14 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
-import { portsAround, urlOf } from '@danchu/dev/src/addresses';
+import { portsAround } from '@danchu/dev/src/addresses';
 import { PUSH_DENIED_KEY } from '@danchu/dev/src/app/push';
 import type { Locale } from '@danchu/domain';
-import {
-  test as base,
-  expect as baseExpect,
-  type BrowserContext,
-  type ConsoleMessage,
-  type Page,
-} from '@playwright/test';
+import { test as base, expect as baseExpect, type Page } from '@playwright/test';
+import { ConsoleMonitor } from './consoleMonitor';
+import { PagePool } from './pagePool';
 import { createSessionEntry } from './sessions';
 import { StackShop } from './stackShop';
 
@@ -19,6 +15,11 @@ interface OpenOptions {
   locale?: Locale;
   width?: number;
   push?: 'denied';
+  /**
+   * Bypasses the page pool. Set it for an empty HTTP cache, or before a change that
+   * `PagePool.releasePage` cannot reset, such as `page.clock` or `addInitScript`.
+   */
+  newContext?: boolean;
 }
 
 interface Fixtures {
@@ -27,17 +28,10 @@ interface Fixtures {
   open: (path: string, options?: OpenOptions) => Promise<Page>;
   /** Lets this test's pages log errors and warnings that match. Any other fails the test. */
   allowConsole: (pattern: RegExp) => void;
-  consoleCheck: { watch: (context: BrowserContext) => void; allowed: RegExp[] };
+  consoleMonitor: ConsoleMonitor;
 }
 
-const DEVICE_LOCALES = { en: 'en-US', ko: 'ko-KR' };
-
-/** Chromium itself logs every 4xx, which is how a call is refused. */
-const isRefusedCall = (message: ConsoleMessage, functionsPort: number) =>
-  /^Failed to load resource: .* status of 4\d\d/.test(message.text()) &&
-  message.location().url.includes(`:${functionsPort}/`);
-
-export const test = base.extend<Fixtures, { stack: StackShop }>({
+export const test = base.extend<Fixtures, { stack: StackShop; pagePool: PagePool }>({
   stack: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide, { project }) => {
@@ -48,53 +42,52 @@ export const test = base.extend<Fixtures, { stack: StackShop }>({
     { scope: 'worker' },
   ],
 
+  pagePool: [({ browser }, provide) => provide(new PagePool(browser)), { scope: 'worker' }],
+
   shop: async ({ stack }, provide) => {
     await provide(stack);
     await stack.restore();
   },
 
-  consoleCheck: async ({ stack }, provide) => {
-    const lines: string[] = [];
-    const allowed: RegExp[] = [];
-    function watch(context: BrowserContext) {
-      context.on('weberror', (uncaught) => lines.push(`Uncaught ${uncaught.error().stack}`));
-      context.on('console', (message) => {
-        if (!['error', 'warning'].includes(message.type())) return;
-        if (isRefusedCall(message, stack.ports.functions)) return;
-        lines.push(`${message.text()} (${message.location().url.split('?')[0]})`);
-      });
-    }
-    await provide({ watch, allowed });
-    const unexpected = lines.filter((line) => !allowed.some((pattern) => pattern.test(line)));
-    baseExpect(unexpected, 'The browser’s console stays clean').toEqual([]);
+  consoleMonitor: async ({ stack }, provide) => {
+    const monitor = new ConsoleMonitor(stack.ports.functions);
+    await provide(monitor);
+    baseExpect(monitor.getUnexpectedLines(), 'The browser’s console stays clean').toEqual([]);
   },
 
-  context: async ({ context, consoleCheck }, provide) => {
-    consoleCheck.watch(context);
+  context: async ({ context, consoleMonitor }, provide) => {
+    consoleMonitor.attach(context);
     await provide(context);
   },
 
-  allowConsole: ({ consoleCheck }, provide) =>
-    provide((pattern) => void consoleCheck.allowed.push(pattern)),
+  allowConsole: ({ consoleMonitor }, provide) =>
+    provide((pattern) => consoleMonitor.allowPattern(pattern)),
 
-  open: async ({ browser, stack, consoleCheck, viewport }, provide) => {
-    const contexts: BrowserContext[] = [];
-    await provide(async (path, { as, push, locale = 'en', width = viewport!.width } = {}) => {
-      const localStorage = [];
-      if (as) localStorage.push(await createSessionEntry(stack.ports, as.id));
-      if (push === 'denied') localStorage.push({ name: PUSH_DENIED_KEY, value: '1' });
-      const context = await browser.newContext({
-        locale: DEVICE_LOCALES[locale],
-        viewport: { width, height: viewport!.height },
-        storageState: { cookies: [], origins: [{ origin: urlOf(stack.ports.app), localStorage }] },
-      });
-      contexts.push(context);
-      consoleCheck.watch(context);
-      const page = await context.newPage();
+  open: async ({ pagePool, stack, consoleMonitor, viewport }, provide) => {
+    const openedPages: { page: Page; locale: Locale; newContext: boolean }[] = [];
+
+    await provide(async (path, options = {}) => {
+      const { as, push, locale = 'en', width = viewport!.width, newContext = false } = options;
+      const page = await (newContext ? pagePool.createPage(locale) : pagePool.acquirePage(locale));
+      openedPages.push({ page, locale, newContext });
+
+      const storageEntries = [];
+      if (as) storageEntries.push(await createSessionEntry(stack.ports, as.id));
+      if (push === 'denied') storageEntries.push({ name: PUSH_DENIED_KEY, value: '1' });
+      await page.evaluate((entries) => {
+        for (const { name, value } of entries) localStorage.setItem(name, value);
+      }, storageEntries);
+
+      await page.setViewportSize({ width, height: viewport!.height });
+      consoleMonitor.attach(page.context());
       await page.goto(path);
       return page;
     });
-    for (const context of contexts) await context.removeAllListeners('console').close();
+
+    for (const { page, locale, newContext } of openedPages) {
+      consoleMonitor.detach(page.context());
+      await (newContext ? page.context().close() : pagePool.releasePage(page, locale));
+    }
   },
 });
 

@@ -10,6 +10,35 @@ function findChromium(): string {
   return found;
 }
 
+/** Each of these starts a renderer process for every window, even in headless mode. */
+const BROWSER_UI_FEATURES = [
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+];
+
+/** Chromium reads only the last `--disable-features`, so it has to repeat Playwright's defaults. */
+const PLAYWRIGHT_DISABLED_FEATURES = [
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'SuppressFullscreenFromUnfocusedView',
+  'ThirdPartyStoragePartitioning',
+];
+
 export const launchOptions = {
   executablePath: findChromium(),
   args: [
@@ -19,6 +48,7 @@ export const launchOptions = {
     '--disable-quic',
     '--disable-gpu',
     '--no-first-run',
+    `--disable-features=${[...BROWSER_UI_FEATURES, ...PLAYWRIGHT_DISABLED_FEATURES].join(',')}`,
   ],
 };
 

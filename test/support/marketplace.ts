@@ -28,6 +28,8 @@ interface MemberOptions {
   locale?: Locale;
   /** Gives the member a verified bank account. */
   bank?: boolean;
+  /** Gives the member a default address. */
+  address?: boolean;
 }
 
 interface OrderOptions {
@@ -82,7 +84,13 @@ export abstract class Marketplace {
       await this.db.doc('users', person.id).update({ role, verified });
     }
     if (options.bank) await person.call('account', 'saveBankAccount', newBankAccount());
+    if (options.address) await this.addAddress(person);
     return { ...person, nickname };
+  }
+
+  addAddress(member: { id: string }) {
+    const address = { ...ADDRESS, id: unique(), userId: member.id, isDefault: true };
+    return this.insert('addresses', [address]);
   }
 
   influencer(options: MemberOptions = {}) {

@@ -27,7 +27,4 @@ export async function chooseNickname(page: Page, nickname: string) {
   await page.getByRole('button', { name: 'Join Danchu' }).click();
 }
 
-export const tab = (page: Page, name: string) =>
-  page.getByRole('navigation').getByRole('link', { name });
-
 export const storedText = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));

@@ -28,6 +28,7 @@ export class StackShop extends Marketplace {
   readonly db: Database;
   readonly standInsUrl: string;
   private readonly faults = new Set<Fault>();
+  private readonly idTokens = new Map<string, string>();
   private hasMovedClock = false;
 
   constructor(readonly ports: Ports) {
@@ -106,6 +107,8 @@ export class StackShop extends Marketplace {
 
   /** Leaves only the operator, as `--empty` does. */
   async empty() {
+    // A job of an earlier test must not write after the erase.
+    await this.settle();
     await saveIndexUsage('browser', this.ports, PROJECT_ID);
     await this.tellAlone('/reset');
   }
@@ -124,7 +127,8 @@ export class StackShop extends Marketplace {
   }
 
   private async bearer(uid: string) {
-    return { authorization: `Bearer ${(await signIn(this.ports, uid)).idToken}` };
+    if (!this.idTokens.has(uid)) this.idTokens.set(uid, (await signIn(this.ports, uid)).idToken);
+    return { authorization: `Bearer ${this.idTokens.get(uid)}` };
   }
 
   private async ask(path: string) {

@@ -69,14 +69,11 @@ export class Stack implements Controls {
   }
 
   reset() {
+    // Enabling the triggers again restarts every functions worker, so only the large seed disables them.
     return this.inTurn(() =>
-      withoutTriggers(this.place.ports, async () => {
-        await rm(exportFolderOf(this.place), { recursive: true, force: true });
-        await eraseProject(this.place.ports, PROJECT_ID);
-        await this.standIns.erase();
-        await this.seed(this.firstSeed);
-        await this.saveNow();
-      }),
+      this.firstSeed === 'seedDemo'
+        ? withoutTriggers(this.place.ports, () => this.eraseAndSeed())
+        : this.eraseAndSeed(),
     );
   }
 
@@ -86,6 +83,14 @@ export class Stack implements Controls {
 
   save() {
     return this.inTurn(() => this.saveNow());
+  }
+
+  private async eraseAndSeed() {
+    await rm(exportFolderOf(this.place), { recursive: true, force: true });
+    await eraseProject(this.place.ports, PROJECT_ID);
+    await this.standIns.erase();
+    await this.seed(this.firstSeed);
+    await this.saveNow();
   }
 
   private async saveNow() {
