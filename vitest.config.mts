@@ -21,6 +21,8 @@ const onEmulators = (name: string) => ({
 
 export default defineConfig({
   test: {
+    // The default on two cores is one worker, which would mostly wait for the emulator.
+    maxWorkers: 3,
     projects: [
       {
         test: {

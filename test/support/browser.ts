@@ -1,8 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import { portsAround } from '@danchu/dev/src/addresses';
 import { PUSH_DENIED_KEY } from '@danchu/dev/src/app/push';
 import type { Locale } from '@danchu/domain';
 import { test as base, expect as baseExpect, type Page } from '@playwright/test';
+import { findSeriousViolations } from './accessibility';
 import { ConsoleMonitor } from './consoleMonitor';
 import { PagePool } from './pagePool';
 import { createSessionEntry } from './sessions';
@@ -94,16 +94,9 @@ export const test = base.extend<Fixtures, { stack: StackShop; pagePool: PagePool
 export const expect = baseExpect.extend({
   /** axe finds nothing serious or critical, once whatever is fading in has arrived. */
   async toBeAccessible(page: Page) {
-    async function problems() {
-      const axe = new AxeBuilder({ page }).options({ resultTypes: ['violations'] });
-      const { violations } = await axe.setLegacyMode().analyze();
-      return violations
-        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-        .flatMap(({ id, nodes }) =>
-          nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`),
-        );
-    }
-    await baseExpect.poll(problems, 'axe finds nothing serious').toEqual([]);
+    await baseExpect
+      .poll(() => findSeriousViolations(page), 'axe finds nothing serious')
+      .toEqual([]);
     return { pass: true, message: () => 'axe found nothing serious' };
   },
 });
