@@ -1,14 +1,15 @@
 import { DECLINE_MESSAGE } from '@danchu/dev/src/standIns/gateway/gateway';
 import { DAY, HOLD_TIME } from '@danchu/domain';
 import { expect, test } from 'vitest';
-import { amountsMoved, balances, couponFor, runPromotion, stateOf } from '../support/books';
+import { amountsMoved, balances, stateOf } from '../support/books';
+import { createCoupon, createPromotion } from '../support/promotions';
 import { ADDRESS } from '../support/samples';
 import { openShop, refusalOf } from '../support/shop';
 
 async function buyerWithCoupon(promotion) {
   const shop = openShop();
   const buyer = await shop.member();
-  const couponId = await couponFor(shop, buyer, promotion);
+  const couponId = await createCoupon(shop, buyer, promotion);
   const tapPay = ({ orderId }) =>
     buyer.call('orders', 'pay', { orderId, address: ADDRESS, couponId });
   return { shop, buyer, couponId, tapPay };
@@ -83,7 +84,11 @@ test('a total of 0 skips the gateway, and the seller is paid in full', async () 
 
 test('a promotion keeps to its limits for one seller and in all', async () => {
   const shop = openShop();
-  const promotionId = await runPromotion(shop, { value: 5_000, maxUses: 2, maxUsesPerSeller: 1 });
+  const promotionId = await createPromotion(shop, {
+    value: 5_000,
+    maxUses: 2,
+    maxUsesPerSeller: 1,
+  });
   const buyFrom = async (seller) => {
     const buyer = await shop.member();
     const { couponId } = await buyer.call('events', 'claimCoupon', { promotionId });

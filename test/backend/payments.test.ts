@@ -1,6 +1,7 @@
 import { DAY, HOLD_TIME, HOUR, MINUTE } from '@danchu/domain';
 import { expect, test } from 'vitest';
-import { amountsMoved, balances, couponFor, eventsOf, noticesOf, stateOf } from '../support/books';
+import { amountsMoved, balances, eventsOf, noticesOf, stateOf } from '../support/books';
+import { createCoupon } from '../support/promotions';
 import { ADDRESS } from '../support/samples';
 import { openShop, refusalOf } from '../support/shop';
 
@@ -64,7 +65,7 @@ test('Pay tapped twice, or on two devices, leads to the same payment', async () 
 
 test('of two different attempts that are both paid, the outdated one goes back', async () => {
   const { shop, orderId, buyer, payUrl, tapPay } = await atThePayPage();
-  const cheaper = await tapPay({ couponId: await couponFor(shop, buyer, { value: 5_000 }) });
+  const cheaper = await tapPay({ couponId: await createCoupon(shop, buyer, { value: 5_000 }) });
   await shop.settlePayment(payUrl);
   await shop.settlePayment(cheaper.payUrl);
   await shop.settle();

@@ -1,6 +1,7 @@
 import { after, DAY, HOUR } from '@danchu/domain';
 import { expect, test } from 'vitest';
-import { amountsMoved, balances, noticesOf, runPromotion } from '../support/books';
+import { amountsMoved, balances, noticesOf } from '../support/books';
+import { createPromotion } from '../support/promotions';
 import { newBankAccount } from '../support/samples';
 import { openShop, refusalOf } from '../support/shop';
 
@@ -104,7 +105,7 @@ test.each([
 
 test('the largest bonus valid at confirmation applies, within its limit, on top of the payout', async () => {
   const shop = openShop();
-  const bonus = (fields) => runPromotion(shop, { kind: 'payout_bonus', ...fields });
+  const bonus = (fields) => createPromotion(shop, { kind: 'payout_bonus', ...fields });
   await bonus({ value: 1_000 });
   await bonus({ value: 3, valueType: 'percent', maxUsesPerSeller: 1 });
   await bonus({ value: 9_000, startsAt: after(shop.clock.now(), HOUR).toISOString() });

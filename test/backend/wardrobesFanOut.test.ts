@@ -5,11 +5,9 @@ import { newItemJob } from '@danchu/functions/services/wardrobes/newItem';
 import { newJob, type JobKind } from '@danchu/functions/workers/jobs';
 import { LEASE, runJob } from '@danchu/functions/workers/runJob';
 import { describe, expect, test } from 'vitest';
+import { followInfluencer } from '../support/follows';
 import type { Member } from '../support/marketplace';
 import { openShop, type Shop } from '../support/shop';
-
-const follow = (fan: Member, { id }: Member) =>
-  fan.call('wardrobes', 'follow', { influencerId: id });
 
 const titlesToldTo = async (shop: Shop, { id }: Member) =>
   (await shop.all('notifications', { userId: id }))
@@ -51,7 +49,7 @@ describe('a new item', () => {
       shop.member(),
       shop.member(),
     ]);
-    await Promise.all([korean, english, muted].map((fan) => follow(fan, influencer)));
+    await Promise.all([korean, english, muted].map((fan) => followInfluencer(fan, influencer)));
     await muted.call('wardrobes', 'mute', { influencerId: influencer.id, muted: true });
     const item = await shop.item(influencer, { title: '울 코트' });
     await shop.settle();
@@ -70,7 +68,7 @@ describe('a new item', () => {
   test('is followed by 30 quiet minutes, which further items do not prolong', async () => {
     const shop = openShop();
     const [influencer, fan] = await Promise.all([shop.influencer(), shop.member()]);
-    await follow(fan, influencer);
+    await followInfluencer(fan, influencer);
     await shop.item(influencer, { title: 'first' });
     await shop.pass(30 * MINUTE - SECOND);
     await shop.item(influencer, { title: 'quiet' });
@@ -88,11 +86,11 @@ describe('a new item', () => {
       shop.member(),
       shop.member(),
     ]);
-    await follow(early, influencer);
+    await followInfluencer(early, influencer);
     await shop.item(influencer, { title: 'first' });
     await shop.pass(MINUTE);
     await early.call('wardrobes', 'unfollow', { influencerId: influencer.id });
-    await Promise.all([follow(early, influencer), follow(late, influencer)]);
+    await Promise.all([followInfluencer(early, influencer), followInfluencer(late, influencer)]);
     for (const title of ['second', 'third']) {
       await shop.item(influencer, { title });
       await shop.pass(MINUTE);
@@ -106,7 +104,7 @@ describe('a new item', () => {
   test('tells no one if it is gone before the job runs', async () => {
     const shop = openShop();
     const [influencer, fan] = await Promise.all([shop.influencer(), shop.member()]);
-    await follow(fan, influencer);
+    await followInfluencer(fan, influencer);
     const item = await shop.item(influencer);
     await shop.db.doc('items', item.id).delete();
     await shop.settle();
@@ -170,7 +168,7 @@ describe('the fan-out', () => {
     };
     const shop = openShop({ mailer: { send } });
     const [influencer, fans] = await Promise.all([shop.influencer(), shop.members(5)]);
-    await Promise.all(fans.map((fan) => follow(fan, influencer)));
+    await Promise.all(fans.map((fan) => followInfluencer(fan, influencer)));
     const [leftOut, ...readers] = fans;
     bouncing.add(readers[1].email);
     const kind = defineFanOut('mailedNews', (ctx) => ({

@@ -2,11 +2,10 @@ import { DAY, HOUR, idOf, MAX_FOLLOWS, MINUTE } from '@danchu/domain';
 import { newNotification } from '@danchu/functions/services/notifications/notify';
 import { forgetMember } from '@danchu/functions/services/wardrobes/forget';
 import { describe, expect, test } from 'vitest';
+import { followInfluencer } from '../support/follows';
 import type { Member } from '../support/marketplace';
 import { openShop, refusalOf, sharedShop } from '../support/shop';
 
-const follow = (fan: Pick<Member, 'call'>, { id }: { id: string }) =>
-  fan.call('wardrobes', 'follow', { influencerId: id });
 const unfollow = (fan: Member, { id }: { id: string }) =>
   fan.call('wardrobes', 'unfollow', { influencerId: id });
 
@@ -20,10 +19,10 @@ describe('following', () => {
   test('is refused for yourself, a plain member, no one, and signed out', async () => {
     const [influencer, member] = await Promise.all([shop.influencer(), shop.member()]);
     const refusals = await Promise.all([
-      refusalOf(follow(influencer, influencer)),
-      refusalOf(follow(influencer, member)),
-      refusalOf(follow(member, { id: 'nobody' })),
-      refusalOf(follow(shop.signedOut, influencer)),
+      refusalOf(followInfluencer(influencer, influencer)),
+      refusalOf(followInfluencer(influencer, member)),
+      refusalOf(followInfluencer(member, { id: 'nobody' })),
+      refusalOf(followInfluencer(shop.signedOut, influencer)),
     ]);
     expect(refusals.map(({ code }) => code)).toEqual([
       'cannot_follow_self',
@@ -37,12 +36,12 @@ describe('following', () => {
     const [influencer, fan] = await Promise.all([shop.influencer(), shop.member()]);
     const mute = () => fan.call('wardrobes', 'mute', { influencerId: influencer.id, muted: true });
     expect(await refusalOf(mute())).toEqual({ code: 'not_following' });
-    await follow(fan, influencer);
+    await followInfluencer(fan, influencer);
     await mute();
     const before = await followOf(fan, influencer);
 
     shop.clock.advance(MINUTE);
-    await follow(fan, influencer);
+    await followInfluencer(fan, influencer);
 
     expect(await followOf(fan, influencer)).toEqual({ ...before, muted: true });
     expect(await followedBy(fan)).toEqual([influencer.id]);
@@ -50,7 +49,7 @@ describe('following', () => {
 
   test('someone who lost the badge can still be unfollowed', async () => {
     const [influencer, fan] = await Promise.all([shop.influencer(), shop.member()]);
-    await follow(fan, influencer);
+    await followInfluencer(fan, influencer);
     await shop.db.doc('users', influencer.id).update({ role: 'member', verified: null });
     await unfollow(fan, influencer);
     await unfollow(fan, influencer);
@@ -65,7 +64,9 @@ describe('following', () => {
     const followedIds = Array.from({ length: MAX_FOLLOWS - 2 }, (_, index) => `earlier${index}`);
     await shop.db.doc('accounts', fan.id).update({ followedIds });
 
-    const results = await Promise.allSettled(influencers.map((each) => follow(fan, each)));
+    const results = await Promise.allSettled(
+      influencers.map((each) => followInfluencer(fan, each)),
+    );
 
     expect(
       results.flatMap((result) => (result.status === 'rejected' ? [result.reason] : [])),
@@ -74,7 +75,7 @@ describe('following', () => {
     expect(follows.map((each) => each.influencerId).sort()).toEqual(
       (await followedBy(fan)).slice(MAX_FOLLOWS - 2).sort(),
     );
-    await expect(follow(fan, { id: follows[0].influencerId })).resolves.toEqual({
+    await expect(followInfluencer(fan, { id: follows[0].influencerId })).resolves.toEqual({
       changedAt: shop.clock.now(),
     });
   });
@@ -82,12 +83,13 @@ describe('following', () => {
   test('after 200 concurrent follows, unfollows and repeats, the count is exact', async () => {
     const [influencer, fans] = await Promise.all([shop.influencer(), shop.members(200)]);
     const habits = [
-      (fan: Member) => follow(fan, influencer),
-      (fan: Member) => Promise.all([follow(fan, influencer), follow(fan, influencer)]),
-      (fan: Member) => follow(fan, influencer).then(() => unfollow(fan, influencer)),
-      (fan: Member) => Promise.all([follow(fan, influencer), unfollow(fan, influencer)]),
+      (fan: Member) => followInfluencer(fan, influencer),
+      (fan: Member) =>
+        Promise.all([followInfluencer(fan, influencer), followInfluencer(fan, influencer)]),
+      (fan: Member) => followInfluencer(fan, influencer).then(() => unfollow(fan, influencer)),
+      (fan: Member) => Promise.all([followInfluencer(fan, influencer), unfollow(fan, influencer)]),
     ];
-    await follow(fans[0], influencer);
+    await followInfluencer(fans[0], influencer);
     await Promise.all([...fans.map((fan, index) => habits[index % 4](fan)), shop.settle()]);
     await shop.pass(MINUTE);
 
@@ -112,7 +114,7 @@ describe('following', () => {
       shop.influencer(),
       shop.member(),
     ]);
-    await Promise.all([follow(fan, seen), follow(fan, unseen)]);
+    await Promise.all([followInfluencer(fan, seen), followInfluencer(fan, unseen)]);
     const followedAt = shop.clock.now();
     shop.clock.advance(HOUR);
 
@@ -129,7 +131,11 @@ describe('following', () => {
       shop.influencer(),
       shop.member(),
     ]);
-    await Promise.all([follow(leaver, idol), follow(fan, leaver), follow(fan, idol)]);
+    await Promise.all([
+      followInfluencer(leaver, idol),
+      followInfluencer(fan, leaver),
+      followInfluencer(fan, idol),
+    ]);
     await shop.pass(MINUTE);
 
     await forgetMember(shop.ctx, leaver.id);
@@ -148,7 +154,7 @@ test('the history keeps the last follower figure of each Seoul day', async () =>
   const [influencer, fans] = await Promise.all([shop.influencer(), shop.members(3)]);
   shop.clock.set('2026-05-11T23:57:00+09:00');
   for (const fan of fans) {
-    await follow(fan, influencer);
+    await followInfluencer(fan, influencer);
     await shop.pass(MINUTE);
     if (fan === fans[1]) shop.clock.advance(HOUR);
   }

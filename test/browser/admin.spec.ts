@@ -70,18 +70,20 @@ test('a job that keeps failing is retried, and the log says by whom', async ({ s
 });
 
 test('a reconciliation lists what the gateway never saw', async ({ shop, open }) => {
-  const [operator, createdAt] = await Promise.all([shop.operator(), shop.now()]);
+  const page = await open('/admin/reconciliation', { as: await shop.operator() });
+  await getButton(page, 'Check a day').click();
+  const sheet = page.getByRole('dialog');
+  // A day of last month has no payments of other tests, and midnight cannot change it.
+  await getButton(sheet, 'Previous month').click();
+  const dayOption = sheet.getByRole('radio', { name: ' 15, ' });
+  await dayOption.click();
+
+  const createdAt = new Date(`${await dayOption.getAttribute('aria-label')} 12:00 GMT+0900`);
   const reference = unique(20);
   const entry = shop.db.doc('ledger', idOf('refund', reference));
   const lines = { refundsDue: 12_340, gateway: -12_340 };
   await entry.set({ id: entry.id, kind: 'refund', reference, orderId: unique(), lines, createdAt });
-
-  const page = await open('/admin/reconciliation', { as: operator });
-  await page.getByRole('button', { name: 'Check a day' }).click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Check / })
-    .click();
+  await getButton(sheet, /^Check /).click();
 
   await expect(page).toHaveURL(new RegExp(`${dayOf(createdAt)}$`));
   const difference = page.getByRole('group', { name: 'Refund' }).filter({ hasText: reference });

@@ -1,6 +1,6 @@
 import { DECLINE_MESSAGE } from '@danchu/dev/src/standIns/gateway/gateway';
 import { HOLD_TIME } from '@danchu/domain';
-import { couponFor } from '../support/books';
+import { createCoupon } from '../support/promotions';
 import { expect, test } from '../support/browser';
 import { tapAndConfirm } from '../support/interactions';
 import { getButton, getText } from '../support/locators';
@@ -50,7 +50,7 @@ test(
   { tag: '@alone' },
   async ({ shop, open }) => {
     const buyer = await shop.member({ address: true });
-    await couponFor(shop, buyer, { value: 5_000 }, await shop.now());
+    await createCoupon(shop, buyer, { value: 5_000 }, await shop.now());
     const { orderId } = await shop.order('pending_payment', { buyer, item: { shippingFee: 0 } });
     const page = await open(`/checkout/${orderId}`, { as: buyer });
     const payWithCoupon = async () => {

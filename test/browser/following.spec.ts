@@ -2,11 +2,9 @@ import { idOf, nameKeysOf } from '@danchu/domain';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/browser';
 import { getButton, getTabLink, getText } from '../support/locators';
-import type { Member } from '../support/marketplace';
+import { followInfluencer } from '../support/follows';
 import { unique } from '../support/samples';
 
-const follow = (fan: Member, { id }: Member) =>
-  fan.call('wardrobes', 'follow', { influencerId: id });
 const feedOf = (page: Page) => page.getByRole('region', { name: 'From wardrobes you follow' });
 
 test('check 10: Follow feed', async ({ shop, open }) => {
@@ -42,7 +40,7 @@ test('with push denied, news reaches the list alone, and can all be marked read'
   open,
 }) => {
   const [influencer, fan] = await Promise.all([shop.influencer(), shop.member()]);
-  await follow(fan, influencer);
+  await followInfluencer(fan, influencer);
   const page = await open('/notifications', { as: fan, push: 'denied' });
   await expect(page.getByRole('heading', { name: 'No notifications yet' })).toBeVisible();
 
@@ -68,7 +66,7 @@ test('arrivals wait behind the pill once Home is scrolled, and an unfollow takes
   // The 31st follow is alone in the feed's second group.
   const followedIds = Array.from({ length: 30 }, () => unique());
   await shop.db.doc('accounts', fan.id).update({ followedIds });
-  await follow(fan, influencer);
+  await followInfluencer(fan, influencer);
   const page = await open('/', { as: fan, push: 'denied' });
   const tiles = feedOf(page).getByRole('group');
   await expect(tiles.first()).toHaveAccessibleName('Earlier 0');
@@ -96,7 +94,7 @@ test('arrivals wait behind the pill once Home is scrolled, and an unfollow takes
 test('Following marks what is new until it has been seen, and mutes', async ({ shop, open }) => {
   const [influencer, fan] = await Promise.all([shop.influencer(), shop.member()]);
   await shop.item(influencer);
-  await follow(fan, influencer);
+  await followInfluencer(fan, influencer);
   await shop.item(influencer);
   const page = await open('/following', { as: fan, push: 'denied' });
   await expect(getText(page, '1 new')).toBeVisible();

@@ -1,6 +1,4 @@
-import { after, before, DAY } from '@danchu/domain';
 import type { Member } from './marketplace';
-import { unique } from './samples';
 import type { Shop } from './shop';
 
 export const stateOf = async (shop: Shop, orderId: string) =>
@@ -30,38 +28,4 @@ export async function balances(shop: Shop) {
       sums[account] = (sums[account] ?? 0) + amount;
   }
   return Object.fromEntries(Object.entries(sums).filter(([, sum]) => sum !== 0));
-}
-
-/** A promotion that runs from yesterday for a month. */
-export async function runPromotion(
-  shop: Shop,
-  fields: Record<string, unknown>,
-  now = shop.clock.now(),
-) {
-  const id = unique();
-  const window = {
-    startsAt: before(now, DAY).toISOString(),
-    endsAt: after(now, 30 * DAY).toISOString(),
-  };
-  const operator = await shop.operator();
-  await operator.call('admin', 'savePromotion', {
-    id,
-    title: '봄맞이 혜택',
-    kind: 'coupon',
-    valueType: 'amount',
-    active: true,
-    ...window,
-    ...fields,
-  });
-  return id;
-}
-
-export async function couponFor(
-  shop: Shop,
-  member: Member,
-  fields: Record<string, unknown>,
-  now?: Date,
-) {
-  const promotionId = await runPromotion(shop, fields, now);
-  return (await member.call('events', 'claimCoupon', { promotionId })).couponId;
 }

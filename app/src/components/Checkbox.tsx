@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, size, space } from '../theme';
-import { Text } from './Text';
+import { RowLabel } from './RowLabel';
 import type { SwitchProps } from './Toggle';
 import { Touchable } from './Touchable';
 
@@ -22,14 +22,7 @@ export function Checkbox({ label, caption, value, onChange, disabled, radio }: P
       <View style={[styles.box, radio && styles.round, value && styles.checked]}>
         {value && <Check size={size.smallIcon} strokeWidth={3} color={colors.textInverse} />}
       </View>
-      <View style={styles.words}>
-        <Text>{label}</Text>
-        {caption ? (
-          <Text variant="caption" tone="muted">
-            {caption}
-          </Text>
-        ) : null}
-      </View>
+      <RowLabel label={label} caption={caption} />
     </Touchable>
   );
 }
@@ -49,5 +42,4 @@ const styles = StyleSheet.create({
   },
   round: { borderRadius: radius.pill },
   checked: { borderColor: colors.text, backgroundColor: colors.text },
-  words: { flex: 1 },
 });

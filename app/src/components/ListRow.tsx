@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, size, space } from '../theme';
 import { CountBadge } from './CountBadge';
+import { RowLabel } from './RowLabel';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -46,14 +47,7 @@ export function ListRow({
       ) : (
         leading
       )}
-      <View style={styles.words}>
-        <Text tone={danger ? 'danger' : 'main'}>{title}</Text>
-        {caption ? (
-          <Text variant="caption" tone="muted">
-            {caption}
-          </Text>
-        ) : null}
-      </View>
+      <RowLabel label={title} caption={caption} tone={danger ? 'danger' : 'main'} />
       {value ? (
         <Text tone="muted" numberOfLines={1} style={styles.value}>
           {value}
@@ -87,6 +81,5 @@ const styles = StyleSheet.create({
     minHeight: size.control,
     paddingVertical: space.md,
   },
-  words: { flex: 1 },
   value: { maxWidth: '50%' },
 });

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { animateTo, colors, motion, radius, size, space } from '../theme';
-import { Text } from './Text';
+import { RowLabel } from './RowLabel';
 import { Touchable } from './Touchable';
 
 export interface SwitchProps {
@@ -32,14 +32,7 @@ export function Toggle({ label, caption, value, onChange, disabled }: SwitchProp
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <View style={styles.words}>
-        <Text>{label}</Text>
-        {caption ? (
-          <Text variant="caption" tone="muted">
-            {caption}
-          </Text>
-        ) : null}
-      </View>
+      <RowLabel label={label} caption={caption} />
       <View style={[styles.track, value && styles.on, disabled && styles.disabled]}>
         <Animated.View style={[styles.knob, { transform: [{ translateX }] }]} />
       </View>
@@ -55,7 +48,6 @@ const styles = StyleSheet.create({
     minHeight: size.control,
     paddingVertical: space.sm,
   },
-  words: { flex: 1 },
   track: {
     padding: 3,
     paddingRight: 3 + TRAVEL,

@@ -1,5 +1,5 @@
 import { Refusal } from '@danchu/domain';
-import { runPromotion } from '../../support/books';
+import { createPromotion } from '../../support/promotions';
 import { Shop } from '../../support/shop';
 
 class Crash extends Error {}
@@ -75,10 +75,10 @@ export async function openWorld() {
     couponsOf: new Map(),
   };
 
-  await runPromotion(shop, { kind: 'payout_bonus', value: 2, valueType: 'percent' });
+  await createPromotion(shop, { kind: 'payout_bonus', value: 2, valueType: 'percent' });
   const promotionIds = [
-    await runPromotion(shop, { value: 5_000 }),
-    await runPromotion(shop, { value: 20, valueType: 'percent' }),
+    await createPromotion(shop, { value: 5_000 }),
+    await createPromotion(shop, { value: 20, valueType: 'percent' }),
   ];
   for (const buyer of world.buyers) {
     const claims = await Promise.all(
