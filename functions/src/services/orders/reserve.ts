@@ -6,11 +6,11 @@ import {
   type Item,
   type User,
 } from '@danchu/domain';
-import type { Timestamp } from 'firebase-admin/firestore';
+import type { Precondition, Timestamp } from 'firebase-admin/firestore';
 import type { Context } from '../../core/context';
 import type { Handler } from '../../core/dispatch';
 import { ignoring, isMissing, isStaleWrite } from '../../core/errors';
-import { transact } from '../../core/transaction';
+import { transact, type Tx } from '../../core/transaction';
 import { catchUp } from './deadlines';
 import { checkRoomForHold, readHolds } from './holds';
 import { newPurchase } from './newOrder';
@@ -19,7 +19,7 @@ type Offer = Input<'orders', 'reserve'>;
 
 const MAX_TRIES = 5;
 
-function checkForSale(item: Item, seen: Offer, now: Date) {
+export function checkForSale(item: Item, seen: Offer, now: Date) {
   if (!item.listed) throw new Refusal('item_unavailable');
   if (isAwaitingMarket(item, now)) throw new Refusal('market_not_open');
   if (item.price !== seen.price || item.shippingFee !== seen.shippingFee) {
@@ -27,40 +27,53 @@ function checkForSale(item: Item, seen: Offer, now: Date) {
   }
 }
 
-/** Takes the item if it is still as it was read. Gives no order id if lapsed holds had to be ended first. */
+/**
+ * Writes the reserved item, its order and the buyer's hold. If the buyer has lapsed holds, it writes
+ * nothing and returns them, because they must be ended first.
+ */
+export async function writeReservation(
+  tx: Tx,
+  buyer: User,
+  item: Item,
+  itemPrecondition?: Precondition,
+) {
+  const [holds, suspension, departure] = await Promise.all([
+    readHolds(tx, buyer.id),
+    tx.find('suspensions', item.sellerId),
+    tx.find('departures', item.sellerId),
+  ]);
+  if (suspension || departure) throw new Refusal('item_unavailable');
+  const lapsedHolds = holds.open.filter((hold) => hold.endsAt <= tx.now);
+  if (lapsedHolds.length > 0) return { lapsedHolds };
+  checkRoomForHold(holds, item.id, tx.now);
+
+  const order = newPurchase(tx.db.newId(), item, buyer.id, tx.now);
+  const { id, holdEndsAt } = order;
+  tx.update(
+    'items',
+    item.id,
+    { ...availability(item, { liveOrder: { id, holdEndsAt } }), updatedAt: tx.now },
+    itemPrecondition,
+  );
+  tx.create('orders', id, order);
+  tx.set('holds', buyer.id, {
+    ...holds,
+    open: [...holds.open, { orderId: id, itemId: item.id, endsAt: holdEndsAt }],
+  });
+  return { orderId: id, lapsedHolds };
+}
+
+/** Reserves the item if it is unchanged since `lastUpdateTime`. Returns no order id if it ended lapsed holds instead. */
 async function placeHold(
   ctx: Context,
   buyer: User,
   item: Item,
   lastUpdateTime: Timestamp | undefined,
 ) {
-  const { orderId, lapsed } = await transact(ctx, async (tx) => {
-    const [holds, suspension, departure] = await Promise.all([
-      readHolds(tx, buyer.id),
-      tx.find('suspensions', item.sellerId),
-      tx.find('departures', item.sellerId),
-    ]);
-    if (suspension || departure) throw new Refusal('item_unavailable');
-    const lapsed = holds.open.filter((hold) => hold.endsAt <= tx.now);
-    if (lapsed.length > 0) return { lapsed };
-    checkRoomForHold(holds, item.id, tx.now);
-
-    const order = newPurchase(ctx.db.newId(), item, buyer.id, tx.now);
-    const { id, holdEndsAt } = order;
-    tx.update(
-      'items',
-      item.id,
-      { ...availability(item, { liveOrder: { id, holdEndsAt } }), updatedAt: tx.now },
-      { lastUpdateTime },
-    );
-    tx.create('orders', id, order);
-    tx.set('holds', buyer.id, {
-      ...holds,
-      open: [...holds.open, { orderId: id, itemId: item.id, endsAt: holdEndsAt }],
-    });
-    return { orderId: id, lapsed };
-  });
-  for (const hold of lapsed) await catchUp(ctx, hold.orderId);
+  const { orderId, lapsedHolds } = await transact(ctx, (tx) =>
+    writeReservation(tx, buyer, item, { lastUpdateTime }),
+  );
+  for (const hold of lapsedHolds) await catchUp(ctx, hold.orderId);
   return orderId;
 }
 
