@@ -1,6 +1,5 @@
 import { emailField } from '@danchu/domain';
 import { initializeApp } from 'firebase-admin/app';
-import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { parseArgs } from 'node:util';
 import * as v from 'valibot';
@@ -19,7 +18,7 @@ async function main() {
   if (!values.project || !email.success) throw new Error(USAGE);
 
   initializeApp({ projectId: values.project });
-  const project = { auth: getAuth(), db: new Database(getFirestore()) };
+  const project = { db: new Database(getFirestore()) };
   const { nickname } = await setOperator(project, email.output[0], !values.remove);
   console.log(
     `${nickname} is ${values.remove ? 'no longer' : 'now'} an operator of ${values.project}.`,

@@ -7,7 +7,10 @@ import type {
   FirestoreDataConverter,
   Query,
   QueryDocumentSnapshot,
+  WriteBatch,
 } from 'firebase-admin/firestore';
+
+const WRITE_BATCH_SIZE = 500;
 
 const dateConverter: FirestoreDataConverter<unknown> = {
   toFirestore: (document: unknown) => document as DocumentData,
@@ -63,5 +66,21 @@ export class Database {
       if (docs.length < size) return;
       rest = query.startAfter(docs.at(-1));
     }
+  }
+
+  /** Applies `write` to every match, with one batch per page. It is not atomic across pages. */
+  async writeEach(
+    query: Query<unknown>,
+    write: (batch: WriteBatch, reference: DocumentReference<unknown>) => void,
+  ) {
+    for await (const page of this.pages(query.select(), WRITE_BATCH_SIZE)) {
+      const batch = this.firestore.batch();
+      for (const { ref } of page) write(batch, ref);
+      await batch.commit();
+    }
+  }
+
+  deleteEach(query: Query<unknown>) {
+    return this.writeEach(query, (batch, reference) => batch.delete(reference));
   }
 }

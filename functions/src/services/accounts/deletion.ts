@@ -31,11 +31,7 @@ async function requireNothingOpen(tx: Tx, userId: string) {
 
 async function forgetPrivateData({ db }: Context, userId: string) {
   for (const name of ['addresses', 'notifications', 'bankTokens', 'bankClaims'] as const) {
-    for await (const page of db.pages(db.collection(name).where('userId', '==', userId))) {
-      const batch = db.firestore.batch();
-      for (const { ref } of page) batch.delete(ref);
-      await batch.commit();
-    }
+    await db.deleteEach(db.collection(name).where('userId', '==', userId));
   }
   await db.doc('bankAccounts', userId).delete();
   await db.doc('holds', userId).delete();

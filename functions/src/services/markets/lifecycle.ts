@@ -10,6 +10,7 @@ import { requireOwnPhotos } from '../../core/caller';
 import type { Handler } from '../../core/dispatch';
 import { transact, type Tx } from '../../core/transaction';
 import { enqueue } from '../../workers/jobs';
+import { requireGoodStanding } from '../trust/standing';
 import { announcementJob, tellThoseWaiting } from './news';
 import { requireOwnMarket } from './ownership';
 import { changePieces, revealedAt, withdrawn } from './pieces';
@@ -19,10 +20,6 @@ function requireTimeAhead(opensAt: Date, now: Date) {
   if (opensAt <= now) throw new Refusal('market_time_passed');
   if (opensAt > after(now, MAX_MARKET_DAYS_AHEAD * DAY))
     throw new Refusal('market_too_far_ahead', { days: MAX_MARKET_DAYS_AHEAD });
-}
-
-async function requireGoodStanding(tx: Tx, sellerId: string) {
-  if (await tx.find('suspensions', sellerId)) throw new Refusal('seller_suspended');
 }
 
 function revise(tx: Tx, market: Market, change: Partial<Market>): Market {
