@@ -76,6 +76,7 @@ export interface Difference {
 
 export interface Reconciliation {
   id: Day;
+  day: Day;
   movementCount: number;
   differences: Difference[];
   differenceCount: number;

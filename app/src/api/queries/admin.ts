@@ -42,7 +42,7 @@ export const applicationById = (id: string) => documentOf('influencerApplication
 export const caseById = (id: string) => documentOf('reportCases', id);
 
 export const reconciliations = queryOf('reconciliations', {
-  orderBy: [['checkedAt', 'desc']],
+  orderBy: [['day', 'desc']],
   limit: 20,
 });
 

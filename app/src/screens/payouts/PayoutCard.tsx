@@ -12,7 +12,7 @@ export function PayoutCard({ payout, children }: { payout: Payout; children?: Re
       <Text variant="strong" numberOfLines={2}>
         {payout.title}
       </Text>
-      <PayoutLines sums={payout} />
+      {payout.state !== 'void' && <PayoutLines sums={payout} />}
       {children}
     </Card>
   );

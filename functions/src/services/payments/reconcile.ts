@@ -90,6 +90,7 @@ async function reconcileDay(ctx: Context, day: Day) {
   }
   await ctx.db.doc('reconciliations', day).set({
     id: day,
+    day,
     movementCount: movements.length,
     differences: differences.slice(0, MAX_LISTED),
     differenceCount: differences.length,
