@@ -1,4 +1,7 @@
 import { HOLD_TIME, HOUR } from '@danchu/domain';
+import { dispatch } from '@danchu/functions/core/dispatch';
+import { routers } from '@danchu/functions/routers/index';
+import { reserve } from '@danchu/functions/services/orders/reserve';
 import { expect, test } from 'vitest';
 import { stateOf } from '../support/books';
 import { ADDRESS } from '../support/samples';
@@ -28,6 +31,39 @@ test('of many buyers at once, one gets the item and the rest hear "Just sold"', 
   expect(answers.sort()).toEqual(['held', ...Array(19).fill('just_sold')]);
   expect(await shop.all('orders', { itemId: item.id })).toHaveLength(1);
   expect((await shop.get('items', item.id)).state).toBe('reserved');
+});
+
+test('simultaneous buyers on separate function instances get one order between them', async () => {
+  const {
+    items: [{ id: itemId, price, shippingFee }],
+  } = await stall();
+  const buyers = await shop.members(10);
+  const data = { action: 'reserve', itemId, price, shippingFee };
+  const outcomes = await Promise.all(
+    buyers.map(({ id: uid }) =>
+      dispatch({ ...shop.ctx }, routers, 'orders', { uid }, data).then(
+        () => 'held',
+        ({ code }) => code,
+      ),
+    ),
+  );
+
+  expect(outcomes.sort()).toEqual(['held', ...Array(9).fill('just_sold')]);
+  expect(await shop.all('orders', { itemId })).toHaveLength(1);
+});
+
+test('a Buy that waits behind a refused Buy reserves the item', async () => {
+  const {
+    buyer,
+    items: [{ id: itemId, price, shippingFee }],
+  } = await stall();
+  const user = await shop.get('users', buyer.id);
+  const outcomes = await Promise.allSettled([
+    reserve(shop.ctx, user, { itemId, price: price - 1_000, shippingFee }),
+    reserve(shop.ctx, user, { itemId, price, shippingFee }),
+  ]);
+
+  expect(outcomes).toMatchObject([{ reason: { code: 'price_changed' } }, { status: 'fulfilled' }]);
 });
 
 test('a second Buy by the same buyer returns the same order, at once or later', async () => {

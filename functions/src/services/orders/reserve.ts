@@ -12,6 +12,7 @@ import type { Handler } from '../../core/dispatch';
 import { ignoring, isMissing, isStaleWrite } from '../../core/errors';
 import { transact, type Tx } from '../../core/transaction';
 import { catchUp } from './deadlines';
+import { runAfterFirstAttempt } from './firstAttempt';
 import { checkRoomForHold, readHolds } from './holds';
 import { newPurchase } from './newOrder';
 
@@ -99,10 +100,13 @@ async function tryToReserve(ctx: Context, buyer: User, offer: Offer): Promise<st
   );
 }
 
-export const reserve: Handler<'orders', 'reserve'> = async (ctx, buyer, offer) => {
+async function reserveWithRetries(ctx: Context, buyer: User, offer: Offer) {
   for (let tries = 0; tries < MAX_TRIES; tries += 1) {
     const orderId = await tryToReserve(ctx, buyer, offer);
     if (orderId) return { orderId };
   }
   throw new Refusal('busy');
-};
+}
+
+export const reserve: Handler<'orders', 'reserve'> = (ctx, buyer, offer) =>
+  runAfterFirstAttempt(ctx, offer.itemId, () => reserveWithRetries(ctx, buyer, offer));
