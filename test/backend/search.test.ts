@@ -116,6 +116,17 @@ test('a brand, a colour, a garment and a price range read only their matches', a
   expect(list.mock.settledResults.flatMap(({ value }) => value)).toHaveLength(SEARCH_PAGE_SIZE);
 });
 
+test('a search switches to a rarer gram after a batch that does not fill the page', async () => {
+  const shop = openShop();
+  const nonMatches = itemsOf(SEARCH_READ_CAP, () => ({ title: '청바지 30사이즈' }));
+  const match = itemOf(nonMatches.length, { title: '청바지 34사이즈' });
+  await shop.insert('items', [...nonMatches, match]);
+  const list = vi.spyOn(shop.db, 'list');
+
+  expect(await pagesOf(shop, { text: '34사이즈' })).toEqual([[match.id]]);
+  expect(list.mock.settledResults.map(({ value }) => value.length)).toEqual([SEARCH_PAGE_SIZE, 1]);
+});
+
 test('a market piece is available from its opening', async () => {
   const shop = openShop();
   const piece = { ...itemOf(0), opensAt: after(OPENING_TIME, HOUR) };

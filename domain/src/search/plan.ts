@@ -1,3 +1,4 @@
+import type { Item } from '../items/documents';
 import {
   gramsOf,
   MAX_GRAM_LENGTH,
@@ -51,4 +52,24 @@ export function planSearch(words: string[]): SearchPlan {
     gram,
     facets: { brand: valuesFor(words, 'brand'), garment: valuesFor(words, 'garment') },
   };
+}
+
+/**
+ * Switches the plan to the gram of `words` that the fewest of the examined listings contain.
+ * `planSearch` can only guess at rarity, and a batch that did not fill the page is a real sample.
+ */
+export function refinePlan(
+  plan: SearchPlan,
+  words: string[],
+  examined: Pick<Item, 'search'>[],
+): SearchPlan {
+  const countListings = (gram: string) =>
+    examined.filter(({ search }) => search?.grams.includes(gram)).length;
+  const gram = words
+    .flatMap(longestGramsOf)
+    .reduce(
+      (rarest, next) => (countListings(next) < countListings(rarest) ? next : rarest),
+      plan.gram,
+    );
+  return { ...plan, gram };
 }

@@ -1,8 +1,8 @@
 import {
   brandKeyOf,
-  planSearch,
   sizeKeyOf,
   type Item,
+  type SearchPlan,
   type SearchRequest,
   type SearchSort,
 } from '@danchu/domain';
@@ -31,9 +31,9 @@ function filtered(items: Query<Item>, request: SearchRequest): Query<Item> {
   return query;
 }
 
-function narrowed(items: Query<Item>, words: string[]): Query<Item> {
-  if (words.length === 0) return items;
-  const { gram, facets } = planSearch(words);
+function applyPlan(items: Query<Item>, plan: SearchPlan | null): Query<Item> {
+  if (!plan) return items;
+  const { gram, facets } = plan;
   return Object.entries(facets)
     .filter(([, values]) => values.length > 0)
     .reduce(
@@ -46,12 +46,16 @@ function narrowed(items: Query<Item>, words: string[]): Query<Item> {
 export const cursorAt = ({ listedAt, price, id }: Item): string =>
   [listedAt.getTime(), price, id].join(':');
 
-/** The items after the cursor that pass every filter and may have every word, in order. */
-export function candidatesFor(db: Database, request: SearchRequest, words: string[]): Query<Item> {
+/** The items after the cursor that pass every filter and the plan, in order. `plan` is null without text. */
+export function buildCandidateQuery(
+  db: Database,
+  request: SearchRequest,
+  plan: SearchPlan | null,
+): Query<Item> {
   const { fields, direction } = ORDERS[request.sort];
   const query = [...fields, FieldPath.documentId()].reduce<Query<Item>>(
     (ordered, field) => ordered.orderBy(field, direction),
-    narrowed(filtered(db.collection('items'), request), words),
+    applyPlan(filtered(db.collection('items'), request), plan),
   );
   if (!request.cursor) return query;
 

@@ -2,12 +2,14 @@ import {
   foldWords,
   hasEveryWord,
   isAwaitingMarket,
+  planSearch,
+  refinePlan,
   SEARCH_PAGE_SIZE,
   SEARCH_READ_CAP,
   type Item,
 } from '@danchu/domain';
 import type { Handler } from '../../core/dispatch';
-import { candidatesFor, cursorAt } from './query';
+import { buildCandidateQuery, cursorAt } from './query';
 
 /** As many as should fill the page, at the share of matches so far. */
 function nextBatchSize(found: number, examined: number): number {
@@ -28,9 +30,10 @@ export const search: Handler<'items', 'search'> = async ({ db, clock }, _caller,
 
   const items: Item[] = [];
   let { cursor } = request;
+  let plan = words.length > 0 ? planSearch(words) : null;
   for (let examined = 0; examined < SEARCH_READ_CAP;) {
     const size = nextBatchSize(items.length, examined);
-    const batch = await db.list(candidatesFor(db, { ...request, cursor }, words).limit(size));
+    const batch = await db.list(buildCandidateQuery(db, { ...request, cursor }, plan).limit(size));
     for (const { search: _keys, ...item } of batch) {
       cursor = cursorAt(item);
       if (matches(item)) items.push(item);
@@ -38,6 +41,8 @@ export const search: Handler<'items', 'search'> = async ({ db, clock }, _caller,
     }
     if (batch.length < size) return { items, cursor: null };
     examined += size;
+    // The cursor is a position in the sort order, so it stays valid under another gram.
+    if (plan) plan = refinePlan(plan, words, batch);
   }
   return { items, cursor };
 };
