@@ -1,4 +1,4 @@
-import { idOf, MINUTE, SECOND } from '@danchu/domain';
+import { after, DAY, idOf, MINUTE, SECOND } from '@danchu/domain';
 import { defineFanOut } from '@danchu/functions/services/notifications/fanOut';
 import { followersOf } from '@danchu/functions/services/wardrobes/followers';
 import { newItemJob } from '@danchu/functions/services/wardrobes/newItem';
@@ -139,6 +139,17 @@ describe('the fan-out', () => {
     expect(readers).toHaveLength(10_000);
     expect(new Set(readers).size).toBe(10_000);
     expect(pushedTo.sort()).toEqual(withPhones.sort());
+  });
+
+  test('gives its notifications an expiry time of 90 days', async () => {
+    const shop = openShop();
+    const influencer = await shop.influencer();
+    await crowdFollows(shop, influencer, 1);
+    await shop.item(influencer);
+    await shop.settle();
+
+    const expiresAt = after(shop.clock.now(), 90 * DAY);
+    expect(await shop.all('notifications')).toMatchObject([{ expiresAt }]);
   });
 
   test('that hangs does not delay a refund', async () => {

@@ -35,6 +35,8 @@ export type Notification = News & {
   topic: NoticeTopic;
   read: boolean;
   createdAt: Date;
+  /** Set only by a fan-out. Firestore's time-to-live policy deletes the notification then. */
+  expiresAt?: Date;
 };
 
 export interface NoticeCollections {

@@ -1,4 +1,4 @@
-import { after, MINUTE, type News } from '@danchu/domain';
+import { after, DAY, MINUTE, type News } from '@danchu/domain';
 import { FieldPath, type Query, type WriteBatch } from 'firebase-admin/firestore';
 import type { Context } from '../../core/context';
 import { isAlreadyThere } from '../../core/errors';
@@ -7,7 +7,10 @@ import { groupDeliveryJob, type GroupNews } from './groupDelivery';
 import { newNotification } from './notify';
 
 const READERS_PER_BATCH = 490;
-const BATCHES_PER_QUERY = 5;
+/** Bounds the job's memory, which holds one query's snapshots at a time. */
+const BATCHES_PER_QUERY = 2;
+/** Fan-outs write most notifications, and without an expiry their storage grows without limit. */
+const RETENTION_TIME = 90 * DAY;
 /** Well inside a function's time limit. The next sweep carries on from the cursor. */
 const TURN = 3 * MINUTE;
 
@@ -41,10 +44,11 @@ async function* readersAfter<Row>(
 
 function batchFor({ db, clock }: Context, group: GroupNews): WriteBatch {
   const now = clock.now();
+  const expiresAt = after(now, RETENTION_TIME);
   const batch = db.firestore.batch();
   for (const userId of group.userIds) {
     const notification = newNotification(userId, group.news, group.subject, now);
-    batch.create(db.doc('notifications', notification.id), notification);
+    batch.create(db.doc('notifications', notification.id), { ...notification, expiresAt });
   }
   const delivery = newJob(groupDeliveryJob, db.newId(), group, now);
   return batch.create(db.doc('jobs', delivery.id), delivery);
