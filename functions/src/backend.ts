@@ -5,7 +5,7 @@ import { dispatch } from './core/dispatch';
 import type { Webhook } from './integrations/paymentGateway';
 import { routers } from './routers';
 import { receiveWebhook } from './services/payments/settle';
-import { reconcileEndedDays } from './services/payments/reconcile';
+import { scheduleReconciliations } from './services/payments/reconcileSchedule';
 import { hourlySweeps, jobKinds, minuteSweeps } from './workers/registry';
 import { runJob } from './workers/runJob';
 import { runDueJobs, runSweep, type SweepReport } from './workers/sweep';
@@ -33,7 +33,7 @@ export function createBackend(services: Services) {
     runDueJobs: () => together(JOB_LANES.map((lane) => runDueJobs(ctx, jobKinds, lane))),
     sweepEveryMinute: () => together(minuteSweeps.map((sweep) => runSweep(ctx, sweep))),
     async sweepHourly() {
-      await reconcileEndedDays(ctx);
+      await scheduleReconciliations(ctx);
       return together(hourlySweeps.map((sweep) => runSweep(ctx, sweep)));
     },
   };

@@ -1,4 +1,4 @@
-import { DAY } from '@danchu/domain';
+import { DAY, dayAfter, HOUR } from '@danchu/domain';
 import { expect, test } from 'vitest';
 import { amountsMoved } from '../support/books';
 import { ADDRESS } from '../support/samples';
@@ -50,4 +50,15 @@ test('it refunds a charge that came with no webhook, long after anyone was askin
   await shop.settlePayment(payUrl, { webhooks: 0 });
   await shop.pass(3 * DAY);
   expect(amountsMoved(shop).refunds).toEqual([53_000]);
+});
+
+test('no day is skipped after a scheduler outage of 20 days', async () => {
+  const shop = openShop();
+  await shop.order('paid');
+  await shop.pass(20 * DAY);
+  await shop.pass(HOUR);
+
+  const expectedDays = Array.from({ length: 20 }, (_, offset) => dayAfter('2026-05-11', offset));
+  const reconciliations = await shop.all('reconciliations');
+  expect(reconciliations.map(({ day }) => day)).toEqual(expectedDays);
 });

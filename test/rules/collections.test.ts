@@ -60,6 +60,7 @@ const ACCESS = [
   ['disputes', 'asSeller', { sellerId: 'owner' }, BOTH, BOTH],
   ['payouts', 'o1', { sellerId: 'owner' }, BOTH, BOTH],
   ['bankAccounts', 'owner', mine, OWNER, OWNER],
+  ['scheduleCursors', 'reconciliation', mine, NO_ONE, NO_ONE],
   ['bankTokens', 'owner', mine, NO_ONE, NO_ONE],
   ['bankClaims', 'print', mine, NO_ONE, NO_ONE],
   ['ledger', 'charge_p1', mine, OPERATOR, OPERATOR],

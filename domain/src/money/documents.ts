@@ -92,4 +92,6 @@ export interface MoneyCollections {
   bankClaims: { userId: string };
   ledger: LedgerEntry;
   reconciliations: Reconciliation;
+  /** For each daily job, the first day that has not been enqueued. */
+  scheduleCursors: { nextDay: Day };
 }

@@ -6,6 +6,8 @@ import { emptyModel, openWorld } from './world';
 
 const STEPS = Number(process.env.MODEL_STEPS ?? 400);
 const SEED = Number(process.env.MODEL_SEED ?? 1);
+/** The `path` that fast-check prints for a failed run. It replays from that run. */
+const REPLAY_PATH = process.env.MODEL_PATH;
 const STEPS_PER_SHOP = 200;
 
 const EXPECTED_LOG =
@@ -37,7 +39,12 @@ test(`no won is lost in ${STEPS} random steps`, { timeout: STEPS * 1_000 }, asyn
         await world.shop.close();
       }
     }),
-    { seed: SEED, numRuns: Math.ceil(STEPS / STEPS_PER_SHOP), endOnFailure: true },
+    {
+      seed: SEED,
+      path: REPLAY_PATH,
+      numRuns: Math.ceil(STEPS / STEPS_PER_SHOP),
+      endOnFailure: true,
+    },
   );
 
   if (process.env.MODEL_STEPS) console.info(Object.fromEntries([...seen].sort()));

@@ -55,16 +55,6 @@ export async function checkMoney(model, { shop }) {
     ({ id }) => payouts.find((payout) => payout.id === id).state !== 'sent',
   );
 
-  const funded = sum(kept, ({ discount }) => discount) + sum(confirmed, bonusOf);
-  const fees = sum(confirmed, (order) => feeOn(listed(order).price));
-  const held = sum(open, full) + sum(unsent, owedToSeller);
-  expect(moved(charges) + funded, 'money in and money out').toBe(
-    moved(refunds) + moved(transfers) + fees + held,
-  );
-  expect((await balances(shop)).gateway ?? 0, 'cash in the ledger').toBe(
-    moved(charges) - moved(refunds) - moved(transfers),
-  );
-
   for (const order of orders) {
     const story = `order ${order.id}: ${order.timeline.map(({ event }) => event)}`;
     const isPaidOut = confirmed.includes(order) && !unsent.includes(order);
@@ -84,6 +74,16 @@ export async function checkMoney(model, { shop }) {
         promised === 'seller' ? /confirmed/ : /cancelled|refunded/,
       );
   }
+
+  const funded = sum(kept, ({ discount }) => discount) + sum(confirmed, bonusOf);
+  const fees = sum(confirmed, (order) => feeOn(listed(order).price));
+  const held = sum(open, full) + sum(unsent, owedToSeller);
+  expect(moved(charges) + funded, 'money in and money out').toBe(
+    moved(refunds) + moved(transfers) + fees + held,
+  );
+  expect((await balances(shop)).gateway ?? 0, 'cash in the ledger').toBe(
+    moved(charges) - moved(refunds) - moved(transfers),
+  );
 
   const live = [...kept, ...orders.filter(({ state }) => state === 'pending_payment')];
   expect(

@@ -1,6 +1,5 @@
 import {
   dayAfter,
-  dayOf,
   idOf,
   startOf,
   type Day,
@@ -11,13 +10,12 @@ import {
 import { gatewayOf, type Context } from '../../core/context';
 import type { Handler } from '../../core/dispatch';
 import type { Movement, PaymentGateway } from '../../integrations/paymentGateway';
-import { enqueueOnce, type JobKind } from '../../workers/jobs';
+import type { JobKind } from '../../workers/jobs';
 import { refuseAsUnavailable } from './gatewayErrors';
 import { settlePayment } from './settle';
 
 /** Keeps the report inside one document. `differenceCount` is always whole. */
 const MAX_LISTED = 2_000;
-const MAX_MISSED_DAYS = 14;
 
 type CashEntry = LedgerEntry & { kind: MovementKind };
 
@@ -107,17 +105,3 @@ export const reconcileJob: JobKind<{ day: Day }> = {
   lane: 'bulk',
   run: async (ctx, { day }) => void (await reconcileDay(ctx, day)),
 };
-
-/** Queues yesterday, and any days missed since the last one that was reconciled. */
-export async function reconcileEndedDays(ctx: Context) {
-  if (!ctx.gateway) return;
-  const today = dayOf(ctx.clock.now());
-  const ended = ctx.db.collection('reconciliations').where('id', '<', dayAfter(today, -1));
-  const [last] = await ctx.db.list(ended.orderBy('id', 'desc').limit(1));
-
-  for (let daysAgo = 1; daysAgo <= MAX_MISSED_DAYS; daysAgo += 1) {
-    const day = dayAfter(today, -daysAgo);
-    await enqueueOnce(ctx, reconcileJob, day, { day });
-    if (!last || day <= last.id) return;
-  }
-}
