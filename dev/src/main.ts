@@ -23,14 +23,15 @@ async function main() {
   const place = placeFor(flags);
   const { ports, host } = place;
 
-  const { bundler } = await runStack({
+  const { stack, bundler } = await runStack({
     place,
     seed: flags.empty ? 'seedOperator' : 'seedDemo',
     serveApp(processes) {
-      console.log('Starting Danchu. The first start takes about a minute.');
+      console.log('Starting Danchu. The first start takes a minute or two.');
       return flags.built ? exportAndServe(processes, place) : startMetro(processes, place);
     },
   });
+  stack.startScheduler();
   await bundler.watch();
   watchFile(join(ROOT, RULES), { interval: 500 }, () => copyRules(ports).catch(console.error));
 

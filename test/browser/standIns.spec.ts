@@ -1,3 +1,5 @@
+import { withoutTriggers } from '@danchu/dev/src/runner/emulatorData';
+import { runScheduledFunction } from '@danchu/dev/src/runner/scheduledFunctions';
 import { DAY } from '@danchu/domain';
 import { expect, test } from '../support/browser';
 import { ADDRESS, unique } from '../support/samples';
@@ -67,5 +69,18 @@ test(
     await page.getByRole('button', { name: '+1 day' }).click();
     await expect.poll(() => stateOf('payouts')).toBe('sent');
     expect((await shop.books()).transfers).toEqual([{ orderId, amount: 50_500 }]);
+  },
+);
+
+test(
+  'the minute sweep still runs after a seed has disabled the triggers',
+  { tag: '@alone' },
+  async ({ shop }) => {
+    const { orderId, parcel } = await shop.order('shipped');
+    await withoutTriggers(shop.ports, () => shop.deliverParcel(parcel));
+
+    await runScheduledFunction(shop.ports, 'sweepEveryMinute');
+
+    expect((await shop.get('orders', orderId)).state).toBe('delivered');
   },
 );

@@ -2,8 +2,9 @@ import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
 import compression from 'compression';
 import express from 'express';
-import { LOOPBACK } from '../addresses';
+import { LOOPBACK, urlOf } from '../addresses';
 import { listeningHostOf, type Place } from '../place';
+import { request } from '../request';
 import { listen } from '../server/listen';
 import { DEV, ROOT, workFolderOf } from './folders';
 import type { Processes } from './processes';
@@ -24,6 +25,14 @@ async function devExpo(args: string[], env: Record<string, string> = {}) {
   return expo(DEV, args, { EXPO_PUBLIC_FOLDER: PUBLIC_FOLDER, ...env });
 }
 
+/** Metro builds on demand, so without this request the first page would stay blank for a minute. */
+async function prebuildWebBundle(appUrl: string) {
+  const html = await (await request(appUrl, { headers: { accept: 'text/html' } })).text();
+  const bundlePath = /<script src="([^"]+)"/.exec(html)?.[1];
+  // A build error does not stop the stack: Metro prints it, and builds again after the next edit.
+  if (bundlePath) await (await fetch(new URL(bundlePath, appUrl))).arrayBuffer();
+}
+
 export async function startMetro(processes: Processes, { ports, host }: Place) {
   const reach = host === LOOPBACK ? '--localhost' : '--lan';
   const metro = await devExpo(['start', reach, `--port=${ports.app}`], {
@@ -34,6 +43,7 @@ export async function startMetro(processes: Processes, { ports, host }: Place) {
   });
   const onLine = (line: string) => /error|warn|bundl(ed|ing f)/i.test(line) && console.log(line);
   await processes.serve({ ...metro, onLine }, /Waiting on http/);
+  await prebuildWebBundle(urlOf(ports.app));
 }
 
 /** Serves an export as a static host would: compressed, with the app at every other path. */

@@ -4,7 +4,7 @@ import which from 'which';
 
 const PROGRAMS = {
   firebase: 'The Firebase CLI is not on PATH. Install it with: npm install -g firebase-tools',
-  java: 'Java is not on PATH. The Firestore emulator needs a JDK, version 21 or later.',
+  java: 'Java is not on PATH. The Firestore emulator needs Java 21, or 17 with firebase-tools 14.',
 };
 
 export async function requirePrograms() {

@@ -45,8 +45,7 @@ export async function runStack({ place, seed, serveApp }: Plan) {
     ]);
     await started.finishDueWork();
     started.isReady = true;
-    started.startScheduler();
-    return { bundler, stop };
+    return { stack: started, bundler, stop };
   } catch (error) {
     return stop(error);
   }

@@ -19,6 +19,7 @@ import { startEmulators } from './emulators';
 import { DEV, SAVED_DATA } from './folders';
 import { pointAtEmulators } from './loopback';
 import type { Processes } from './processes';
+import { runScheduledFunction } from './scheduledFunctions';
 
 /** A function's own output, and the emulator's errors. */
 const WORTH_PRINTING = /^> (?!.*"severity":"DEBUG")|^⬢ +(functions|firestore)|\berror\b/i;
@@ -59,8 +60,8 @@ export class Stack implements Controls {
 
   /** Calls the scheduled functions, which the emulator never does. */
   startScheduler() {
-    this.repeat(15 * SECOND, () => postJson(functionUrl(this.place.ports, 'sweepEveryMinute-0')));
-    this.repeat(HOUR, () => postJson(functionUrl(this.place.ports, 'sweepHourly-0')));
+    this.repeat(15 * SECOND, () => runScheduledFunction(this.place.ports, 'sweepEveryMinute'));
+    this.repeat(HOUR, () => runScheduledFunction(this.place.ports, 'sweepHourly'));
     this.repeat(60 * SECOND, () => this.saveNow());
   }
 
