@@ -26,14 +26,17 @@ const optionalFigure = (form: RegExp, min: number, max: number, message: string)
   v.pipe(
     v.nullish(v.union([v.string(), v.number()], message), ''),
     v.transform(normalizeNumericInput),
-    v.transform((typed) => (typed === '' ? null : Number(form.exec(typed)?.[1]))),
+    v.transform((typed) =>
+      typed === '' ? null : Number(form.exec(typed)?.[1]?.replace(',', '.')),
+    ),
     v.check((figure) => figure === null || (figure >= min && figure <= max), message),
   );
 
 const yearField = optionalFigure(/^(\d{4}) ?년?$/, 1900, 2199, problem('invalid_year'));
 
+// In some regions the decimal keypad on iOS has a comma and no point.
 const centimetresField = optionalFigure(
-  /^(\d+(?:\.\d{1,2})?) ?(?:cm|센티|센치)?$/i,
+  /^(\d+(?:[.,]\d{1,2})?) ?(?:cm|센티|센치)?$/i,
   0.1,
   300,
   problem('invalid_measurement'),
