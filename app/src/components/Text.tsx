@@ -15,6 +15,8 @@ export type TextTone = keyof typeof tones;
 
 /** Text follows the phone's setting up to twice its size, which is what WCAG asks. */
 export const MAX_TEXT_SCALE = 2;
+/** For text in a bar or grid cell that can neither wrap freely nor scroll. */
+export const MAX_BAR_TEXT_SCALE = 1.4;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

@@ -1,4 +1,4 @@
-import { formatWon, type Locale } from '@danchu/domain';
+import { formatNumber, formatWon, type Locale } from '@danchu/domain';
 import { useLocale } from './locale';
 
 /** The `count` value picks among a plural's forms. */
@@ -28,7 +28,7 @@ function selectPluralForm(phrase: Phrase, count: Values[string] | undefined): st
 function show(name: string, value: string | number | undefined, locale: Locale): string {
   if (typeof value !== 'number') return value ?? '';
   if (name.endsWith('Won')) return formatWon(value, locale);
-  return name === 'count' ? value.toLocaleString('en-US') : String(value);
+  return name === 'count' ? formatNumber(value) : String(value);
 }
 
 function translator<Key extends string>(phrases: Phrases<Key>, locale: Locale): Translate<Key> {

@@ -1,5 +1,6 @@
 import {
   DAY,
+  formatNumber,
   formatWon,
   HOUR,
   MAX_QUERY_LIMIT,
@@ -26,7 +27,6 @@ const COUNT_UNITS: Record<Locale, [size: number, suffix: string][]> = {
 };
 const SHORTEN_FROM = 10_000;
 
-const grouped = (figure: number): string => figure.toLocaleString('en-US');
 const twoDigits = (figure: number): string => String(figure).padStart(2, '0');
 
 const partsOf = (duration: number) => ({
@@ -52,12 +52,12 @@ function formatsIn(locale: Locale) {
 
   return {
     won: (amount: number): string => formatWon(amount, locale),
-    number: grouped,
+    number: formatNumber,
     /** `1.2만`, `12.3K`; never rounded up. */
     count(count: number): string {
       const unit = COUNT_UNITS[locale].find(([unitSize]) => count >= unitSize);
-      if (count < SHORTEN_FROM || !unit) return grouped(count);
-      return grouped(Math.floor((count * 10) / unit[0]) / 10) + unit[1];
+      if (count < SHORTEN_FROM || !unit) return formatNumber(count);
+      return formatNumber(Math.floor((count * 10) / unit[0]) / 10) + unit[1];
     },
     /** For a count that stopped at the query's limit: `200+`. */
     cappedCount: (count: number): string =>

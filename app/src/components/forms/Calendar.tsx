@@ -1,4 +1,5 @@
-import { dayAfter, inSeoul, startOf, type Day } from '@danchu/domain';
+import { dayAfter, type Day } from '@danchu/domain';
+import { parseISO } from 'date-fns/parseISO';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
@@ -7,7 +8,7 @@ import { useFormat, useText } from '../../i18n';
 import { formText } from '../../i18n/text/forms';
 import { colors, radius, size, space } from '../../theme';
 import { IconButton } from '../IconButton';
-import { Text } from '../Text';
+import { MAX_BAR_TEXT_SCALE, Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 /** Six weeks hold any month, so the calendar keeps its height from one to the next. */
@@ -25,7 +26,7 @@ export function Calendar({ value, today, onChange }: Props) {
   const t = useText(formText);
   const format = useFormat();
   const [month, setMonth] = useState(firstOfMonth(value));
-  const lead = inSeoul(startOf(month)).getDay();
+  const lead = parseISO(month).getDay();
   const days = Array.from({ length: CELLS }, (_, cell) => dayAfter(month, cell - lead));
 
   return (
@@ -47,7 +48,14 @@ export function Calendar({ value, today, onChange }: Props) {
       </View>
       <View style={styles.grid}>
         {days.slice(0, 7).map((day) => (
-          <Text key={day} variant="caption" tone="muted" center style={styles.cell}>
+          <Text
+            key={day}
+            variant="caption"
+            tone="muted"
+            center
+            maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+            style={styles.cell}
+          >
             {format.weekday(day)}
           </Text>
         ))}
@@ -63,7 +71,10 @@ export function Calendar({ value, today, onChange }: Props) {
                 onPress={() => onChange(day)}
                 style={[styles.day, day === today && styles.today, day === value && styles.chosen]}
               >
-                <Text tone={day === value ? 'inverse' : 'main'} maxFontSizeMultiplier={1.4}>
+                <Text
+                  tone={day === value ? 'inverse' : 'main'}
+                  maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+                >
                   {Number(day.slice(8))}
                 </Text>
               </Touchable>

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
   hasOrder,
-  inSeoul,
+  dayOf,
   listingOf,
   newItem,
   Refusal,
@@ -16,13 +16,9 @@ import type { Handler } from '../../core/dispatch';
 import { transact, type Tx } from '../../core/transaction';
 import { enqueue } from '../../workers/jobs';
 import { placeInMarket, takeOutOfMarket } from '../markets/placement';
+import { requireGoodStanding } from '../trust/standing';
 import { announceNewItem } from '../wardrobes/newItem';
 import { dropLikesJob } from './likes';
-
-/** Read inside the transaction, so that nothing slips in between a suspension and its hiding of items. */
-async function requireGoodStanding(tx: Tx, seller: User) {
-  if (await tx.find('suspensions', seller.id)) throw new Refusal('seller_suspended');
-}
 
 function requireOwner(seller: User, item: Item) {
   if (item.sellerId !== seller.id) throw new Refusal('not_allowed');
@@ -31,7 +27,7 @@ function requireOwner(seller: User, item: Item) {
 /** What the schema cannot know: whose photos they are, and which year it is. */
 function checkListing(seller: User, { photoKeys, thumbnailKey, evidence }: Listing, now: Date) {
   requireOwnPhotos(seller, [...photoKeys, thumbnailKey]);
-  if (evidence.boughtYear !== null && evidence.boughtYear > inSeoul(now).getFullYear()) {
+  if (evidence.boughtYear !== null && evidence.boughtYear > Number(dayOf(now).slice(0, 4))) {
     throw new Refusal('invalid_input', { field: 'evidence.boughtYear', problem: 'invalid_year' });
   }
 }
@@ -44,7 +40,7 @@ export const publish: Handler<'items', 'publish'> = (ctx, seller, { id, marketId
       requireOwner(seller, published);
       return { itemId: id };
     }
-    await requireGoodStanding(tx, seller);
+    await requireGoodStanding(tx, seller.id);
 
     const placement = marketId ? await placeInMarket(tx, seller, marketId, id) : {};
     const item = newItem({ id, sellerId: seller.id, ...placement }, listing, tx.now);
@@ -57,7 +53,7 @@ export const edit: Handler<'items', 'edit'> = (ctx, seller, { itemId, ...changes
   transact(ctx, async (tx) => {
     const item = await tx.get('items', itemId);
     requireOwner(seller, item);
-    await requireGoodStanding(tx, seller);
+    await requireGoodStanding(tx, seller.id);
 
     const keepsCover = (changes.photoKeys ?? item.photoKeys)[0] === item.photoKeys[0];
     const thumbnailKey = keepsCover ? item.thumbnailKey : null;
@@ -84,7 +80,7 @@ export const remove: Handler<'items', 'remove'> = (ctx, seller, { itemId }) =>
     requireOwner(seller, item);
     if (hasOrder(item)) throw new Refusal('item_has_order');
     // The listings are what the operator reviews.
-    await requireGoodStanding(tx, seller);
+    await requireGoodStanding(tx, seller.id);
 
     await deleteItem(tx, item);
     if (seller.wardrobe.pinnedItemIds.includes(itemId)) {
