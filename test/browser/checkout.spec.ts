@@ -95,8 +95,8 @@ test('an unpaid order offers Continue payment, and the buyer can let it go', asy
   const page = await open('/my', { as: buyer });
   await expect(getText(page, /^Pay within 1\d min/)).toBeVisible();
   await getButton(page, 'Continue payment').click();
-  await tapAndConfirm(page, 'Let it go', 'Release the item');
+  await tapAndConfirm(page, 'Cancel reservation', 'Release the item');
 
-  await expect(getText(page, 'You let this item go')).toBeVisible();
+  await expect(getText(page, 'Reservation cancelled')).toBeVisible();
   expect((await shop.get('items', item.id)).state).toBe('active');
 });

@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLeaveGuard } from '../shell/screenContext';
@@ -39,7 +40,8 @@ export function DecisionQueue<T extends { id: string }>({
       onPress={() => setChosenId(row.id)}
       style={[styles.row, row === shown && styles.shownRow]}
     >
-      {renderSummary(row)}
+      <View style={styles.summary}>{renderSummary(row)}</View>
+      <ChevronRight size={18} color={colors.strongLine} />
     </Touchable>
   );
 
@@ -67,8 +69,11 @@ const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   pane: { flex: 1 },
   queue: { width: '38%' },
+  summary: { flex: 1, gap: space.xs },
   row: {
-    gap: space.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
     padding: space.lg,
     borderWidth: 1,
     borderColor: colors.line,

@@ -1,4 +1,5 @@
 import { Image, type ImageProps } from 'expo-image';
+import type { LucideIcon } from 'lucide-react-native';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -14,6 +15,8 @@ interface Props extends Pick<ImageProps, 'contentFit' | 'priority' | 'allowDowns
   /** Width over height. */
   ratio?: number;
   rounded?: number;
+  /** Shown when `mediaKey` is null. */
+  fallbackIcon?: LucideIcon;
   style?: StyleProp<ViewStyle>;
   /** Drawn over the photo. */
   children?: ReactNode;
@@ -25,6 +28,7 @@ export function Photo({
   label = '',
   ratio,
   rounded = radius.photo,
+  fallbackIcon,
   style,
   children,
   ...rest
@@ -32,9 +36,17 @@ export function Photo({
   const { media } = useServices();
   const uri = localUri ?? (mediaKey ? media?.urlFor(mediaKey) : undefined);
   const [brokenUri, setBrokenUri] = useState<string>();
+  const Icon = mediaKey ? ImageOff : fallbackIcon;
 
   return (
-    <View style={[styles.frame, { aspectRatio: ratio, borderRadius: rounded }, style]}>
+    <View
+      style={[
+        styles.frame,
+        rounded > 0 && styles.outlined,
+        { aspectRatio: ratio, borderRadius: rounded },
+        style,
+      ]}
+    >
       {uri && uri !== brokenUri ? (
         <Image
           {...rest}
@@ -47,7 +59,7 @@ export function Photo({
         />
       ) : (
         <View style={[StyleSheet.absoluteFill, styles.missing]}>
-          {mediaKey ? <ImageOff size={size.icon} color={colors.strongLine} /> : null}
+          {Icon && <Icon size={size.icon} color={colors.strongLine} />}
         </View>
       )}
       {children}
@@ -57,5 +69,7 @@ export function Photo({
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', backgroundColor: colors.inset },
+  // Separates a photo with a white background from the page.
+  outlined: { borderWidth: StyleSheet.hairlineWidth, borderColor: colors.line },
   missing: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -4,3 +4,16 @@ body {
   font-synthesis: none;
   -webkit-font-smoothing: antialiased;
 }
+
+/*
+ * Icons and text get React Native's flex defaults, so that a row lays out as it does on a phone.
+ * `:where` has no specificity, so a component's own style wins.
+ */
+:where(svg, [dir='auto']) {
+  flex-shrink: 0;
+}
+
+:where([dir='auto']) {
+  min-width: 0;
+  max-width: 100%;
+}

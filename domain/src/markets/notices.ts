@@ -30,7 +30,7 @@ export const marketNotices = {
   market_announced: notice<MarketNews & { nickname: string }>({
     ...aboutMarket,
     ko: ({ nickname, title, opensAt }) => [
-      `${nickname}님이 플리마켓을 열어요`,
+      `${nickname} 님이 플리마켓을 열어요`,
       `‘${title}’ 마켓이 ${when(opensAt, 'ko')}에 열려요. 미리 둘러보세요.`,
     ],
     en: ({ nickname, title, opensAt }) => [

@@ -46,7 +46,7 @@ export const moneyNotices = {
     mailed: true,
     ko: ({ amount }) => [
       '정산금을 보내지 못했어요',
-      `정산 계좌를 확인하고 다시 저장하면 ${formatWon(amount, 'ko')}을 다시 보내드려요.`,
+      `정산 계좌를 확인하고 다시 저장하면 ${formatWon(amount, 'ko')}을 다시 보내 드려요.`,
     ],
     en: ({ amount }) => [
       'A payout did not go through',

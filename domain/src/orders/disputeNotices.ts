@@ -62,7 +62,7 @@ export const disputeNotices = {
     ...aboutDispute,
     ko: ({ title }) => [
       '반품 후 환불해 드려요',
-      `판매자가 ‘${title}’ 반품 주소를 입력하면 알려드릴게요.`,
+      `판매자가 ‘${title}’ 반품 주소를 입력하면 알려 드릴게요.`,
     ],
     en: ({ title }) => [
       'You will be refunded after a return',

@@ -91,7 +91,7 @@ export const orderNotices = {
     ],
     en: ({ title }) => [
       'Your purchase confirms soon',
-      `“${title}” confirms by itself within 24 hours. Report any problem before then.`,
+      `“${title}” is confirmed automatically within 24 hours. Report any problem before then.`,
     ],
   }),
   undelivered_reminder: notice<OrderSubject>({
@@ -103,7 +103,7 @@ export const orderNotices = {
     ],
     en: ({ title }) => [
       'Has your order arrived?',
-      `“${title}” confirms by itself within 24 hours, but the carrier shows no delivery. If you do not have it, tap “Not arrived: hold my money”.`,
+      `“${title}” is confirmed automatically within 24 hours, but the carrier shows no delivery. If you do not have it, tap “Not arrived: hold my money”.`,
     ],
   }),
   order_confirmed: notice<OrderSubject>({

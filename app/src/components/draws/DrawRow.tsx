@@ -1,4 +1,5 @@
 import { coverKeyOf, entrantsSeenWith, type Draw, type DrawEntry } from '@danchu/domain';
+import Gift from 'lucide-react-native/icons/gift';
 import { StyleSheet, View } from 'react-native';
 import { useFormat, useText } from '../../i18n';
 import { drawText } from '../../i18n/text/draws';
@@ -24,7 +25,12 @@ export function DrawRow({ draw, entry, onPress }: Props) {
 
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <Photo mediaKey={coverKeyOf(draw)} ratio={layout.tileRatio} style={styles.photo} />
+      <Photo
+        mediaKey={coverKeyOf(draw)}
+        fallbackIcon={Gift}
+        ratio={layout.tileRatio}
+        style={styles.photo}
+      />
       <View style={styles.words}>
         <DrawTag draw={draw} entry={entry} />
         <Text variant="heading" numberOfLines={2}>

@@ -1,4 +1,5 @@
 import { coverKeyOf, type Listing } from '@danchu/domain';
+import Gift from 'lucide-react-native/icons/gift';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n';
@@ -24,6 +25,7 @@ export function ItemRow({ listing, onPress, trailing, children }: Props) {
     <>
       <Photo
         mediaKey={coverKeyOf(listing)}
+        fallbackIcon={Gift}
         ratio={layout.tileRatio}
         rounded={radius.chip}
         style={styles.photo}
@@ -36,7 +38,7 @@ export function ItemRow({ listing, onPress, trailing, children }: Props) {
         ) : null}
         <Text numberOfLines={2}>{listing.title}</Text>
         {listing.price !== undefined && <Text variant="strong">{format.won(listing.price)}</Text>}
-        {children}
+        {children ? <View style={styles.status}>{children}</View> : null}
       </View>
     </>
   );
@@ -58,4 +60,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   photo: { width: 66 },
   words: { flex: 1 },
+  status: { marginTop: space.xs },
 });

@@ -60,7 +60,7 @@ export const ItemTile = memo(function ItemTile({
         {!hideSeller && <SellerName sellerId={item.sellerId} variant="caption" tone="muted" />}
       </Touchable>
       {renderAction?.(item)}
-      <LikeButton item={item} variant="onPhoto" style={styles.like} />
+      <LikeButton item={item} variant="onTile" style={styles.like} />
       {renderCorner && <View style={styles.corner}>{renderCorner(item)}</View>}
     </View>
   );

@@ -31,7 +31,7 @@ async function renderHearts(userId: string) {
     <>
       {['a', 'b', 'c'].map((id) => (
         <Profiler key={id} id={id} onRender={() => redrawn.add(id)}>
-          <LikeButton item={{ id, likeCount: 0 }} variant="onPhoto" />
+          <LikeButton item={{ id, likeCount: 0 }} variant="onTile" />
         </Profiler>
       ))}
     </>,

@@ -1,6 +1,6 @@
 import type { Item } from '@danchu/domain';
 import Heart from 'lucide-react-native/icons/heart';
-import { Platform, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { useText } from '../../i18n';
 import { tileText } from '../../i18n/text/tiles';
 import { colors } from '../../theme';
@@ -9,7 +9,7 @@ import { useLike } from './useLike';
 
 interface Props {
   item: Item;
-  variant: 'outlined' | 'onPhoto';
+  variant: 'outlined' | 'onTile';
   style?: StyleProp<ViewStyle>;
 }
 
@@ -19,7 +19,7 @@ export function LikeButton({ item, ...look }: Props) {
   return (
     <IconButton
       {...look}
-      {...{ [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: isLiked }}
+      selected={isLiked}
       icon={Heart}
       label={t('like')}
       filled={isLiked}

@@ -2,7 +2,7 @@ import type { Item } from '@danchu/domain';
 import { StyleSheet, View } from 'react-native';
 import { useFormat, useText } from '../../i18n';
 import { tileText } from '../../i18n/text/tiles';
-import { colors, space } from '../../theme';
+import { colors, radius, space } from '../../theme';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
 import { useItemStatus } from './useItemStatus';
@@ -11,10 +11,12 @@ interface Props {
   item: Item;
   /** Leaves a sold item's photo clear, where people have come to look at it. */
   undimmed?: boolean;
+  /** Omits the opening time, which does not fit on a thumbnail. */
+  compact?: boolean;
 }
 
 /** Why an item cannot be bought now, written over its photo. */
-export function StatusOnPhoto({ item, undimmed }: Props) {
+export function StatusOnPhoto({ item, undimmed, compact }: Props) {
   const t = useText(tileText);
   const format = useFormat();
   const status = useItemStatus(item);
@@ -22,9 +24,12 @@ export function StatusOnPhoto({ item, undimmed }: Props) {
   if (status === 'sold' && !undimmed) {
     return (
       <View style={[StyleSheet.absoluteFill, styles.sold]}>
-        <Text variant="strong" tone="inverse" center>
-          {t('sold')}
-        </Text>
+        <View style={[StyleSheet.absoluteFill, styles.soldOverlay]} />
+        <View style={styles.soldLabel}>
+          <Text variant="captionStrong" tone="inverse" center>
+            {t('sold')}
+          </Text>
+        </View>
       </View>
     );
   }
@@ -33,7 +38,7 @@ export function StatusOnPhoto({ item, undimmed }: Props) {
     : undefined;
   return (
     <Tag
-      label={t(status, opening)}
+      label={compact && status === 'opening' ? t('openingSoon') : t(status, opening)}
       tone={status === 'opening' ? 'onPhoto' : 'dark'}
       style={[styles.tag, undimmed && styles.inGutter]}
     />
@@ -41,7 +46,14 @@ export function StatusOnPhoto({ item, undimmed }: Props) {
 }
 
 const styles = StyleSheet.create({
-  sold: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
+  sold: { alignItems: 'center', justifyContent: 'center' },
+  soldOverlay: { backgroundColor: colors.inset, opacity: 0.55 },
+  soldLabel: {
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderRadius: radius.pill,
+    backgroundColor: colors.text,
+  },
   tag: { position: 'absolute', left: space.sm, bottom: space.sm, maxWidth: '90%' },
   inGutter: { left: space.gutter, bottom: space.md },
 });

@@ -1,8 +1,9 @@
 import type { Market, MarketPhase } from '@danchu/domain';
 import Radio from 'lucide-react-native/icons/radio';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFormat, useText } from '../../i18n';
 import { marketCardText } from '../../i18n/text/marketCards';
+import { space } from '../../theme';
 import { Tag, type TagTone } from '../Tag';
 import { Text, type TextProps } from '../Text';
 import { useMarketPhase } from './useMarketPhase';
@@ -15,11 +16,15 @@ const TONES: Record<MarketPhase, TagTone> = {
   past: 'neutral',
 };
 
-export function PhaseTag({ market, style }: { market: Market; style?: StyleProp<ViewStyle> }) {
+/** With `onCover`, it is positioned in the cover's corner, in a tone that contrasts with any image. */
+export function PhaseTag({ market, onCover }: { market: Market; onCover?: boolean }) {
   const t = useText(marketCardText);
   const phase = useMarketPhase(market);
   const icon = phase === 'live' ? Radio : undefined;
-  return <Tag label={t(`phase.${phase}`)} tone={TONES[phase]} icon={icon} style={style} />;
+  const tone = onCover && phase !== 'live' ? 'onPhoto' : TONES[phase];
+  return (
+    <Tag label={t(`phase.${phase}`)} tone={tone} icon={icon} style={onCover && styles.onCover} />
+  );
 }
 
 export function OpeningAndSize({ market, ...text }: { market: Market } & TextProps) {
@@ -31,3 +36,7 @@ export function OpeningAndSize({ market, ...text }: { market: Market } & TextPro
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  onCover: { position: 'absolute', top: space.md, left: space.md },
+});

@@ -23,12 +23,12 @@ export function MarketPoster({ market }: { market: Market }) {
     <Touchable onPress={() => go.to('Market', { marketId: market.id })} style={styles.poster}>
       <Cover mediaKey={market.coverKey} rounded={radius.card} buttonSize={32} style={styles.cover}>
         {isComing ? (
-          <View style={[styles.onCover, styles.countdown]}>
+          <View style={styles.countdown}>
             <Text variant="label">{t('opensIn')}</Text>
             <Countdown until={market.opensAt} />
           </View>
         ) : (
-          <PhaseTag market={market} style={styles.onCover} />
+          <PhaseTag market={market} onCover />
         )}
       </Cover>
       <View style={styles.byline}>
@@ -48,8 +48,10 @@ export function MarketPoster({ market }: { market: Market }) {
 const styles = StyleSheet.create({
   poster: { gap: space.md },
   cover: { aspectRatio: 16 / 9 },
-  onCover: { position: 'absolute', top: space.md, left: space.md },
   countdown: {
+    position: 'absolute',
+    top: space.md,
+    left: space.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -26,7 +26,7 @@ export function MarketRow({ market, children }: { market: Market; children?: Rea
           <Text variant="strong" numberOfLines={1}>
             {market.title}
           </Text>
-          <OpeningAndSize market={market} numberOfLines={1} />
+          <OpeningAndSize market={market} />
         </View>
         <ChevronRight size={18} color={colors.strongLine} />
       </Touchable>

@@ -1,9 +1,10 @@
+import { StyleSheet, View } from 'react-native';
 import { usePages } from '../../api';
 import { marketsOf } from '../../api/queries/markets';
 import { useText } from '../../i18n';
 import { marketCardText } from '../../i18n/text/marketCards';
 import { useMyId } from '../../session';
-import { Section } from '../Section';
+import { space } from '../../theme';
 import { MarketRow } from './MarketRow';
 import { MarketShelf } from './MarketShelf';
 
@@ -14,8 +15,10 @@ export function WardrobeMarkets({ sellerId }: { sellerId: string }) {
   const pages = usePages(marketsOf(sellerId, { asOwner }), { live: true, keep: true });
   if (!pages.data?.length) return null;
   return (
-    <Section title={t('markets')}>
+    <View role="region" aria-label={t('markets')} style={styles.shelf}>
       <MarketShelf markets={pages.data} pages={pages} card={MarketRow} />
-    </Section>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ shelf: { gap: space.md } });

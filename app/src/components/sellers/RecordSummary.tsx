@@ -12,30 +12,52 @@ import { Signal, SIGNAL_ICON_SIZE } from './Signal';
 import { standingOf, type Standing } from './standing';
 import { StandingIcon } from './StandingIcon';
 
-function Figure({ value, label }: { value: string; label: string }) {
-  return (
-    <View>
-      <Text variant="heading">{value}</Text>
-      <Text variant="caption" tone="muted">
-        {label}
-      </Text>
-    </View>
-  );
+interface Figure {
+  label: string;
+  value: string;
 }
 
-function Figures({ record }: { record: SellerRecord }) {
+/** Empty for a suspended seller, and for a new one, whose percentages would say little. */
+function useFigures(record: SellerRecord): Figure[] {
   const t = useText(sellerText);
   const format = useFormat();
   const shipping = shippingFigures(record);
   const reviews = reviewFigures(record);
-  if (!shipping) return null;
+  if (!shipping || record.suspended) return [];
+
+  const figures = [
+    { label: t('sales'), value: format.count(record.completedSales) },
+    { label: t('onTime'), value: `${shipping.onTimePercent}%` },
+  ];
+  if (reviews) {
+    figures.push({ label: t('reviews', { count: reviews.count }), value: `★ ${reviews.average}` });
+  }
+  return figures;
+}
+
+function FigureColumns({ figures }: { figures: Figure[] }) {
   return (
-    <View style={styles.figures}>
-      <Figure value={format.count(record.completedSales)} label={t('sales')} />
-      <Figure value={`${shipping.onTimePercent}%`} label={t('onTime')} />
-      {reviews && (
-        <Figure value={`★ ${reviews.average}`} label={t('reviews', { count: reviews.count })} />
-      )}
+    <View style={styles.columns}>
+      {figures.map(({ label, value }) => (
+        <View key={label}>
+          <Text variant="heading">{value}</Text>
+          <Text variant="caption" tone="muted">
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function InlineFigures({ figures }: { figures: Figure[] }) {
+  return (
+    <View style={styles.inline}>
+      {figures.map(({ label, value }) => (
+        <Text key={label} variant="caption" tone="muted">
+          {label} <Text variant="captionStrong">{value}</Text>
+        </Text>
+      ))}
     </View>
   );
 }
@@ -52,12 +74,14 @@ function useLine({ completedSales, disputeRefunds }: SellerRecord, standing: Sta
 }
 
 /** A seller's standing and three figures at most. A tap explains the rest. */
-export function RecordSummary({ seller }: { seller: User }) {
+export function RecordSummary({ seller, compact }: { seller: User; compact?: boolean }) {
   const t = useText(sellerText);
   const [isExplaining, setIsExplaining] = useState(false);
   const { record } = seller;
   const standing = standingOf(record);
   const line = useLine(record, standing);
+  const figures = useFigures(record);
+  const hasFigures = figures.length > 0;
 
   return (
     <>
@@ -71,8 +95,10 @@ export function RecordSummary({ seller }: { seller: User }) {
           title={t(`standing.${standing}`)}
           body={line}
           trailing={<ChevronRight size={SIGNAL_ICON_SIZE} color={colors.strongLine} />}
-        />
-        {!record.suspended && <Figures record={record} />}
+        >
+          {hasFigures && compact && <InlineFigures figures={figures} />}
+        </Signal>
+        {hasFigures && !compact && <FigureColumns figures={figures} />}
       </Touchable>
       <SellerSheet seller={seller} open={isExplaining} onClose={() => setIsExplaining(false)} />
     </>
@@ -81,5 +107,6 @@ export function RecordSummary({ seller }: { seller: User }) {
 
 const styles = StyleSheet.create({
   summary: { justifyContent: 'center', gap: space.md, minHeight: size.touch },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xxl, rowGap: space.sm },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl, rowGap: space.sm },
+  inline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

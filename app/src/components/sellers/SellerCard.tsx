@@ -21,8 +21,8 @@ interface Props {
   sellerId: string;
   /** Beside the name, such as the follow button. */
   action?: ReactNode;
-  /** False where the screen already names the seller. */
-  named?: boolean;
+  /** Omits the name and puts the figures on one line, for a screen that already names the seller. */
+  compact?: boolean;
   /** Subscribes to the seller's document. Otherwise the record is the one cached for this visit. */
   live?: boolean;
 }
@@ -53,25 +53,28 @@ function Identity({ seller, action }: { seller: User; action: ReactNode }) {
 }
 
 /** Who is selling, and what the record says of them. */
-export function SellerCard({ sellerId, action, named = true, live }: Props) {
+export function SellerCard({ sellerId, action, compact, live }: Props) {
   const t = useText(sellerText);
   const read = useSellerRead(sellerId, { live });
-  if (read.status === 'loading') return <Skeleton style={styles.skeleton} />;
+  if (read.status === 'loading')
+    return <Skeleton style={[styles.skeleton, compact && styles.compactSkeleton]} />;
   if (read.status === 'failed') return <ErrorMessage error={read.error} onRetry={read.retry} />;
   const seller = read.data;
   if (!seller) return <StatusMessage title={t('left')} message={t('leftBody')} />;
 
   return (
-    <Card role="group" aria-label={t('about')}>
-      {named && <Identity seller={seller} action={action} />}
-      {named && <Divider />}
-      <RecordSummary seller={seller} />
+    <Card role="group" aria-label={t('about')} style={compact && styles.compact}>
+      {!compact && <Identity seller={seller} action={action} />}
+      {!compact && <Divider />}
+      <RecordSummary seller={seller} compact={compact} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   skeleton: { height: 147, borderRadius: radius.card },
+  compactSkeleton: { height: 62 },
+  compact: { paddingVertical: space.sm },
   identity: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   person: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },

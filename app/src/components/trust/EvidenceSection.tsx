@@ -1,8 +1,8 @@
-import { MEASUREMENTS, type Evidence, type Item } from '@danchu/domain';
+import type { Evidence, Item } from '@danchu/domain';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { StyleSheet, View } from 'react-native';
-import { eraText, measurementText, photoMarkText, useFormat, useText } from '../../i18n';
+import { eraText, photoMarkText, useFormat, useText } from '../../i18n';
 import { evidenceText } from '../../i18n/text/evidence';
 import { colors, space } from '../../theme';
 import { Card } from '../Card';
@@ -10,7 +10,6 @@ import { FactRow } from '../FactRow';
 import { PhotoStrip } from '../PhotoStrip';
 import { Section } from '../Section';
 import { Signal, SIGNAL_ICON_SIZE } from '../sellers/Signal';
-import { Text } from '../Text';
 
 const ICON = { size: SIGNAL_ICON_SIZE, strokeWidth: 1.8, color: colors.textSoft };
 
@@ -43,52 +42,26 @@ function Provenance({ evidence }: { evidence: Evidence }) {
   );
 }
 
-function Measurements({ evidence: { measurements } }: { evidence: Evidence }) {
-  const t = useText(evidenceText);
-  const nameOf = useText(measurementText);
-  const taken = MEASUREMENTS.filter((name) => measurements[name]);
-  if (taken.length === 0) return null;
-  return (
-    <Section title={t('measurements')} caption={t('measurementsCaption')}>
-      <Card style={styles.measurements}>
-        {taken.map((name) => (
-          <View key={name} accessible style={styles.measurement}>
-            <Text variant="caption" tone="muted">
-              {nameOf(name)}
-            </Text>
-            <Text variant="strong">{`${measurements[name]} cm`}</Text>
-          </View>
-        ))}
-      </Card>
-    </Section>
-  );
-}
-
 /** What the seller says about a piece, and what happens if it is untrue. */
 export function EvidenceSection({ item: { evidence, pledgedAt } }: { item: Item }) {
   const t = useText(evidenceText);
   const date = useFormat().date(pledgedAt);
   return (
-    <>
-      <Section title={t('title')} caption={t('caption')}>
-        <MarkedPhotos evidence={evidence} />
-        <Provenance evidence={evidence} />
-        <Card inset>
-          <Signal
-            icon={<Handshake {...ICON} />}
-            title={t('pledge')}
-            body={t('pledgeBody', { date })}
-          />
-          <Signal icon={<Undo2 {...ICON} />} title={t('ifFake')} body={t('ifFakeBody')} />
-        </Card>
-      </Section>
-      <Measurements evidence={evidence} />
-    </>
+    <Section title={t('title')} caption={t('caption')}>
+      <MarkedPhotos evidence={evidence} />
+      <Provenance evidence={evidence} />
+      <Card inset>
+        <Signal
+          icon={<Handshake {...ICON} />}
+          title={t('pledge')}
+          body={t('pledgeBody', { date })}
+        />
+        <Signal icon={<Undo2 {...ICON} />} title={t('ifFake')} body={t('ifFakeBody')} />
+      </Card>
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
   facts: { gap: space.sm, marginVertical: space.xs },
-  measurements: { flexDirection: 'row', flexWrap: 'wrap' },
-  measurement: { minWidth: 68 },
 });

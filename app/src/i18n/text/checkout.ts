@@ -3,7 +3,7 @@ import { defineText } from '../catalogue';
 export const checkoutText = defineText({
   ko: {
     title: '결제하기',
-    held: '이 상품을 잡아 두었어요',
+    held: '상품을 예약했어요',
     address: '배송지',
     addressNeeded: '배송지를 먼저 추가해 주세요.',
     coupon: '쿠폰',
@@ -44,10 +44,10 @@ export const checkoutText = defineText({
       'If you have paid, this screen moves on as soon as we hear. Tapping Pay again will not charge you twice.',
     'ended.decline': 'Payment declined',
     'ended.expire': 'Time to pay ran out',
-    'ended.let_go': 'You let this item go',
+    'ended.let_go': 'Reservation cancelled',
     'ended.withdraw_item': 'This item was taken off sale',
     endedBody:
-      'The order is cancelled and the item released. Any payment that still arrives is refunded by itself.',
+      'The order is cancelled and the item released. Any payment that still arrives is refunded automatically.',
     backToItem: 'Back to the item',
   },
 });

@@ -71,7 +71,7 @@ export const disputeText = defineText({
     photos: 'Photos',
     privacy: 'Only the buyer, the seller and Danchu’s operator see what is added here.',
     reportResult:
-      'Once you report, the order will not confirm itself, and Danchu keeps your money until it is settled.',
+      'Once you report, the order is no longer confirmed automatically, and Danchu keeps your money until it is settled.',
     send: 'Send report',
     evidence: 'Both sides',
     buyer: 'Buyer',

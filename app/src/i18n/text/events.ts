@@ -3,7 +3,7 @@ import { defineText } from '../catalogue';
 export const eventText = defineText({
   ko: {
     events: '이벤트',
-    intro: '응모는 무료예요. 당첨되면 디자이너 상품을 배송비 없이 보내드려요.',
+    intro: '응모는 무료예요. 당첨되면 디자이너 상품을 배송비 없이 보내 드려요.',
     noDraws: '진행 중인 드로우가 없어요',
     noDrawsBody: '새 드로우가 열리면 여기에 올라와요.',
     browse: '상품 둘러보기',
@@ -24,7 +24,7 @@ export const eventText = defineText({
     'rule.once': '응모 기간에 한 사람이 한 번, 무료로 응모할 수 있어요.',
     'rule.random':
       '마감 후 무작위로 추첨해요. 언제 응모했든 확률은 같고, 응모자가 당첨 인원보다 적으면 모두 당첨돼요.',
-    'rule.result': '결과는 응모한 모든 분께 알림으로 알려드려요.',
+    'rule.result': '결과는 응모한 모든 분께 알림으로 알려 드려요.',
     'rule.prize': '당첨되면 배송지만 알려 주세요. 상품값도 배송비도 받지 않아요.',
     'rule.operators': '운영자는 응모할 수도, 당첨될 수도 없어요.',
   },

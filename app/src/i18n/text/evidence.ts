@@ -9,10 +9,10 @@ export const evidenceText = defineText({
     ifFake: '가품이면 전액 환불해 드려요',
     ifFakeBody:
       '구매 확정 전, 발송 후 7일 안에 신고해 주세요. 결제 금액을 보관한 채 운영자가 판정해요.',
-    boughtFrom: '구입처',
-    boughtYear: '구입 시기',
+    boughtFrom: '구매처',
+    boughtYear: '구매 연도',
     year: '%{year}년',
-    purchaseCountry: '구입 국가',
+    purchaseCountry: '구매 국가',
     era: '제작 연대',
     availability: '매장 재고',
     soldOutInShops: '매장 품절',

@@ -58,7 +58,7 @@ export const itemText = defineText({
     viewOrder: 'View order',
     editListing: 'Edit listing',
     listAgain: 'List again',
-    'note.active': '%{totalWon} in all, held by Danchu until you confirm',
+    'note.active': '%{totalWon} total · Held until you confirm',
     'note.opening': 'The market opens in',
     'note.held': 'A payment is under way',
     'note.justSold': 'Just sold. If unpaid, it’s back in',

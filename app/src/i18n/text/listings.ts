@@ -50,10 +50,10 @@ export const listingText = defineText({
   en: {
     myListings: 'My listings',
     sellAnItem: 'Sell an item',
-    'tab.available': 'On sale',
+    'tab.available': 'Available',
     'tab.sold': 'Sold',
     'tab.hidden': 'Hidden',
-    'empty.available': 'Nothing on sale',
+    'empty.available': 'Nothing for sale',
     'empty.sold': 'Nothing sold yet',
     'empty.hidden': 'Nothing hidden',
     'why.available': 'Find a new owner for something you no longer wear.',

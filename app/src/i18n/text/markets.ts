@@ -82,7 +82,7 @@ export const marketText = defineText({
 
     remind: 'Remind me',
     reminding: 'Reminder on',
-    reminderSet: 'We’ll remind you ten minutes before, by mail too.',
+    reminderSet: 'We’ll remind you ten minutes before, by e-mail too.',
     timePassed: 'Its opening time has passed',
     left: '%{left} of %{total} left',
     pastHint: 'What is left is still on sale.',

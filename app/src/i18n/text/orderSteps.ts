@@ -43,7 +43,7 @@ export const stepText = defineText({
     'receive_return.do': '구매자에게 %{totalWon} 환불',
   },
   en: {
-    let_go: 'Let it go',
+    let_go: 'Cancel reservation',
     'let_go.result': 'The item goes back on sale at once, and someone else can buy it.',
     'let_go.do': 'Release the item',
     ask_to_cancel: 'Ask to cancel',

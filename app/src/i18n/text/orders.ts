@@ -30,11 +30,12 @@ export const orderText = defineText({
     'money.none': '확인된 결제가 없어요. 뒤늦게 결제된 금액은 자동으로 환불돼요.',
     'money.held': '결제 금액 %{amountWon}은 구매 확정 전까지 단추가 보관해요.',
     'money.released': '구매가 확정돼 결제 금액은 판매자에게 정산돼요.',
-    'money.pending': '%{amountWon}을 환불하고 있어요. 완료되면 알려드릴게요.',
+    'money.pending': '%{amountWon}을 환불하고 있어요. 완료되면 알려 드릴게요.',
     'money.sent':
       '%{amountWon}을 결제 수단으로 돌려드렸어요. 카드사에 따라 반영까지 며칠 걸릴 수 있어요.',
     surplus: '주문에 반영되지 않은 결제',
-    heldForSeller: '구매자의 결제 금액은 단추가 보관 중이에요. 구매 확정 다음 영업일에 보내드려요.',
+    heldForSeller:
+      '구매자의 결제 금액은 단추가 보관 중이에요. 구매 확정 다음 영업일에 보내 드려요.',
     seePayouts: '정산 내역',
     correctTracking: '운송장 번호 수정',
     reportProblem: '문제 신고',
@@ -75,7 +76,7 @@ export const orderText = defineText({
     payout: 'Payout',
     delivery: 'Delivery',
     history: 'Timeline',
-    'money.none': 'No payment reached us. Any that still arrives is refunded by itself.',
+    'money.none': 'No payment reached us. Any that still arrives is refunded automatically.',
     'money.held': 'Danchu holds your %{amountWon} until the purchase is confirmed.',
     'money.released': 'The purchase is confirmed, so your payment goes to the seller.',
     'money.pending': '%{amountWon} is on its way back to you. We will tell you when it is done.',
@@ -90,10 +91,11 @@ export const orderText = defineText({
     openDispute: 'View the dispute',
     relist: 'List it again',
     notArrivedTitle: 'The carrier shows no delivery',
-    notArrivedBody: 'If the parcel has not come, hold your money before the order confirms itself.',
+    notArrivedBody:
+      'If the parcel has not come, hold your money before the order is confirmed automatically.',
     notArrived: 'Not arrived: hold my money',
     holdMessage:
-      'This reports the parcel as not received. The order will not confirm itself, and Danchu keeps your money until it is settled.',
+      'This reports the parcel as not received. The order is no longer confirmed automatically, and Danchu keeps your money until it is settled.',
     hold: 'Hold my money',
     'cancelAsked.buyer': 'You asked the seller to cancel. If they agree, you get a full refund.',
     'cancelAsked.seller':

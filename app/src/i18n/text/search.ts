@@ -14,7 +14,7 @@ export const searchText = defineText({
     condition: '상태',
     minPrice: '최저 가격',
     maxPrice: '최고 가격',
-    availableOnly: '판매 중만',
+    availableOnly: '판매 중만 보기',
     availableOnlyCaption: '지금 바로 살 수 있는 상품만 보여 드려요.',
     sizeIs: '사이즈 %{size}',
     priceFrom: '%{minWon} 이상',

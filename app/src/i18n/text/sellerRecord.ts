@@ -6,7 +6,7 @@ export const sellerRecordText = defineText({
     'suspension.under_review': '판매가 일시 정지됐어요',
     'suspension.banned': '판매가 영구 정지됐어요',
     'effects.under_review':
-      '운영자가 검토하는 동안 상품이 숨겨지고, 새 상품을 올릴 수 없으며, 정산이 보류돼요. 결과는 알림과 메일로 알려드려요.',
+      '운영자가 검토하는 동안 상품이 숨겨지고, 새 상품을 올릴 수 없으며, 정산이 보류돼요. 결과는 알림과 메일로 알려 드려요.',
     'effects.banned': '상품을 올릴 수 없고, 발송 전 주문은 환불되며, 정산은 보류돼요.',
     reason: '사유: %{reason}',
     contact: '메일로 소명하기',
@@ -35,11 +35,11 @@ export const sellerRecordText = defineText({
     'suspension.under_review': 'Your selling is suspended',
     'suspension.banned': 'You can no longer sell on Danchu',
     'effects.under_review':
-      'While we review, your items are hidden, you can’t list new ones, and your payouts are held. We will tell you the result here and by mail.',
+      'While we review, your items are hidden, you can’t list new ones, and your payouts are held. We will tell you the result here and by e-mail.',
     'effects.banned':
       'You can’t list items, unshipped orders are refunded, and your payouts are held.',
     reason: 'Reason: %{reason}',
-    contact: 'Give your side by mail',
+    contact: 'Give your side by e-mail',
     earned: 'You are a Trusted seller',
     toGo: { one: '1 step from Trusted seller', other: '%{count} steps from Trusted seller' },
     paused: 'No Trusted seller mark while suspended',

@@ -30,15 +30,15 @@ export const sellerText = defineText({
     'standing.new': '신규 판매자',
     'standing.established': '판매 기록',
     suspendedBody: '지금은 이 판매자의 상품을 살 수 없어요.',
-    salesSoFar: { zero: '아직 완료된 판매가 없어요.', other: '지금까지 %{count}건을 판매했어요.' },
-    newBody: '판매가 %{count}건 쌓이면 발송 비율과 발송 속도도 보여드려요.',
+    salesSoFar: { zero: '아직 완료된 거래가 없어요.', other: '지금까지 %{count}건을 거래했어요.' },
+    newBody: '거래가 %{count}건 쌓이면 발송 비율과 발송 속도도 보여 드려요.',
     trustedBody:
       '최근 구매자 %{recentBuyers}명 중 %{minSmooth}명 이상이 문제없이 구매했고, 발송 지연은 %{maxLate}명, 분쟁 환불은 %{maxRefunded}명 이하예요. 정산 계좌를 인증했고 %{minDaysSelling}일 이상 판매해 왔어요. 기준에 못 미치면 표시가 사라져요.',
     verifiedBody:
-      '%{date}, 운영자가 아래 계정의 주인임을 확인했어요. 상품을 검수했다는 뜻은 아니에요.',
-    sales: '판매 완료',
+      '%{date}, 아래 계정이 판매자 본인의 것임을 확인했어요. 상품을 검수했다는 뜻은 아니에요.',
+    sales: '거래 완료',
     salesBody: {
-      zero: '구매 확정된 주문만 세요.',
+      zero: '구매 확정된 주문만 집계해요.',
       one: '구매자 1명에게 판매했어요.',
       other: '서로 다른 구매자 %{count}명에게 판매했어요.',
     },

@@ -15,7 +15,7 @@ export const verificationText = defineText({
     pending: '심사 중',
     pendingTitle: '소개글에 이 코드를 넣어 주세요',
     pendingBody:
-      '운영자가 프로필에서 코드를 확인해요. 결과를 알려드릴 때까지 프로필을 공개로 두고 코드를 지우지 마세요.',
+      '운영자가 프로필에서 코드를 확인해요. 결과를 알려 드릴 때까지 프로필을 공개로 두고 코드를 지우지 마세요.',
     code: '인증 코드',
     copy: '코드 복사',
     copied: '코드를 복사했어요',
@@ -50,7 +50,7 @@ export const verificationText = defineText({
     approvedTitle: 'You’re verified',
     approvedBody:
       'The badge shows on your wardrobe and all your items. You can take the code out of your bio now.',
-    toWardrobe: 'Dress my wardrobe',
+    toWardrobe: 'Set up my wardrobe',
     toStudio: 'Open Studio',
     rejected: 'Your last application was not approved. You can apply again.',
     revoked: 'Your badge was removed. You can apply again.',

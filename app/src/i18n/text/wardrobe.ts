@@ -25,7 +25,7 @@ export const wardrobeText = defineText({
     'empty.sold': '아직 판매한 상품이 없어요',
     'empty.reviews': '아직 후기가 없어요',
     emptyMine: '잘 안 입는 옷 한 벌부터 걸어 보세요.',
-    emptyFollow: '새 상품이 올라오면 팔로워에게 가장 먼저 알려드려요.',
+    emptyFollow: '새 상품이 올라오면 팔로워에게 가장 먼저 알려 드려요.',
     emptySold: '새 주인을 만난 상품이 여기에 모여요.',
     emptyReviews: '구매를 확정한 구매자만 후기를 남길 수 있어요.',
     sell: '상품 올리기',

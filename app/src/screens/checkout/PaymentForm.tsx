@@ -1,6 +1,7 @@
 import { buyerPays, type Address, type Purchase } from '@danchu/domain';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
+import { useHasPassed } from '../../api';
 import { AddressPicker } from '../../components/addresses/AddressPicker';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -24,6 +25,7 @@ import { usePayment } from './usePayment';
 export function PaymentForm({ order }: { order: Purchase }) {
   const t = useText(checkoutText);
   const payment = usePayment(order);
+  const hasHoldEnded = useHasPassed(order.holdEndsAt);
   const coupons = useCoupons(order);
   const [address, setAddress] = useState<Address | null>(null);
   const [couponId, setCouponId] = useState(order.couponId);
@@ -51,7 +53,10 @@ export function PaymentForm({ order }: { order: Purchase }) {
     <Screen title={t('title')} width="form" footer={footer}>
       {order.holdEndsAt && (
         <Card inset>
-          <FactRow label={t('held')} value={<Countdown until={order.holdEndsAt} />} />
+          <FactRow
+            label={t(hasHoldEnded ? 'ended.expire' : 'held')}
+            value={<Countdown until={order.holdEndsAt} />}
+          />
         </Card>
       )}
       {payment.isAwaited && (

@@ -70,14 +70,12 @@ export function DirectoryScreen() {
 const renderEntry = (influencer: User) => (
   <InfluencerRow influencer={influencer}>
     <Text variant="caption" tone="muted" numberOfLines={1}>
-      {`@${influencer.verified?.handle} · `}
-      <FollowerCount influencer={influencer} />
+      {`@${influencer.verified?.handle}`}
     </Text>
-    {influencer.wardrobe.styleTags.length > 0 && (
-      <Text variant="caption" tone="soft" numberOfLines={1}>
-        {influencer.wardrobe.styleTags.map((tag) => `#${tag}`).join(' ')}
-      </Text>
-    )}
+    <Text variant="caption" tone="soft" numberOfLines={1}>
+      <FollowerCount influencer={influencer} variant="captionStrong" tone="soft" />
+      {influencer.wardrobe.styleTags.map((tag) => `  #${tag}`).join('')}
+    </Text>
   </InfluencerRow>
 );
 

@@ -28,7 +28,7 @@ export function InfluencerRow({ influencer, action, children }: Props) {
         </View>
       </Touchable>
       {action}
-      <FollowButton influencer={influencer} />
+      <FollowButton influencer={influencer} inline />
     </View>
   );
 }

@@ -48,7 +48,7 @@ function SmallTile({ piece, isNew }: { piece: Item; isNew: boolean }) {
         rounded={radius.field}
         style={styles.photo}
       >
-        <StatusOnPhoto item={piece} />
+        <StatusOnPhoto item={piece} compact />
         {isNew && <Tag tone="dark" label={t('new')} style={styles.mark} />}
       </Photo>
       <Text variant="caption" tone="soft" numberOfLines={1}>

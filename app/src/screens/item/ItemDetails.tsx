@@ -15,6 +15,7 @@ import { space, useIsWide } from '../../theme';
 import { Facts } from './Facts';
 import { Gallery } from './Gallery';
 import { HiddenNotice } from './HiddenNotice';
+import { Measurements } from './Measurements';
 import { Story } from './Story';
 import { Summary } from './Summary';
 
@@ -38,6 +39,7 @@ export function ItemDetails({ item }: { item: Item }) {
         <HiddenNotice item={item} />
         <Summary item={item} />
         <Facts item={item} />
+        <SellerCard sellerId={item.sellerId} action={<FollowButton influencer={seller} inline />} />
         <MarketLink item={item} />
         <Story item={item} onOpen={openPhoto} />
         {item.description !== '' && (
@@ -45,7 +47,7 @@ export function ItemDetails({ item }: { item: Item }) {
             <Text selectable>{item.description}</Text>
           </Section>
         )}
-        <SellerCard sellerId={item.sellerId} action={<FollowButton influencer={seller} />} />
+        <Measurements evidence={item.evidence} />
         <EvidenceSection item={item} />
       </View>
       <PhotoViewer

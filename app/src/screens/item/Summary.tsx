@@ -35,7 +35,7 @@ export function Summary({ item }: { item: Item }) {
           {count > 0 ? `${age} · ${t('likes', { count })}` : age}
         </Text>
       </View>
-      <Text variant="section" heading={1} selectable>
+      <Text variant="heading" heading={1} selectable>
         {item.title}
       </Text>
       <View style={styles.price}>

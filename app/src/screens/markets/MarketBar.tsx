@@ -26,7 +26,7 @@ export function MarketBar({ children, ...props }: Props & { children: ReactNode 
       <View style={styles.status}>
         {hasOpened ? <PiecesLeft {...props} /> : <OpensIn opensAt={props.market.opensAt} />}
       </View>
-      {children}
+      {children ? <View style={styles.action}>{children}</View> : null}
     </View>
   );
 }
@@ -76,6 +76,8 @@ const styles = StyleSheet.create({
     minHeight: size.control,
   },
   status: { flexGrow: 1, maxWidth: '100%' },
+  // Fills its own line when a narrow screen wraps it under the status.
+  action: { flexGrow: 1, maxWidth: 360 },
   countdown: { fontSize: 22, lineHeight: 28, letterSpacing: -0.8 },
   progress: { marginTop: space.sm },
   skeleton: { width: 120 },

@@ -32,7 +32,7 @@ export function MarketFloor({ market, isOwner }: { market: Market; isOwner: bool
     (item: Item) => <BuyPiece item={item} busy={item.id === pendingItemId} onBuy={buy} />,
     [buy, pendingItemId],
   );
-  const isWaiting = !isOwner && phase === 'coming';
+  const visitorAction = phase === 'coming' && <RemindButton marketId={market.id} />;
 
   return (
     <Screen
@@ -54,8 +54,7 @@ export function MarketFloor({ market, isOwner }: { market: Market; isOwner: bool
       }
       footer={
         <MarketBar market={market} phase={phase} pieces={pieces}>
-          {isOwner && <OwnerAction market={market} phase={phase} />}
-          {isWaiting && <RemindButton marketId={market.id} />}
+          {isOwner ? <OwnerAction market={market} phase={phase} /> : visitorAction}
         </MarketBar>
       }
     >

@@ -23,7 +23,7 @@ export function MarketHeader({ market }: { market: Market }) {
           buttonSize={36}
           style={styles.cover}
         >
-          <PhaseTag market={market} style={styles.phase} />
+          <PhaseTag market={market} onCover />
         </Cover>
       </View>
       <View style={[styles.words, isWide && styles.fill]}>
@@ -55,7 +55,7 @@ function Host({ sellerId }: { sellerId: string }) {
           {seller && <FollowerCount influencer={seller} />}
         </View>
       </Touchable>
-      <FollowButton influencer={seller} />
+      <FollowButton influencer={seller} inline />
     </View>
   );
 }
@@ -70,7 +70,6 @@ const styles = StyleSheet.create({
   },
   fill: { flex: 1 },
   cover: { aspectRatio: 16 / 9 },
-  phase: { position: 'absolute', top: space.md, left: space.md },
   words: { gap: space.md },
   heading: { gap: space.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },

@@ -76,5 +76,11 @@ const styles = StyleSheet.create({
     padding: 0,
     paddingVertical: space.sm,
   },
-  shortcut: { width: '25%', alignItems: 'center', gap: space.xs, paddingVertical: space.md },
+  shortcut: {
+    width: '25%',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 2,
+    paddingVertical: space.md,
+  },
 });

@@ -7,7 +7,7 @@ import { SwitchField } from '../../components/forms/SwitchField';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { WonField } from '../../components/forms/WonField';
 import { Sheet } from '../../components/Sheet';
-import { categoryText, conditionText, useFormat, useText } from '../../i18n';
+import { categoryText, commonText, conditionText, useFormat, useText } from '../../i18n';
 import { searchText } from '../../i18n/text/search';
 import { space } from '../../theme';
 import { filtersOf, NO_FILTERS, type Filters } from './params';
@@ -20,6 +20,7 @@ interface Props {
 
 export function FilterSheet({ filters, onApply, onClose }: Props) {
   const t = useText(searchText);
+  const common = useText(commonText);
   const categoryName = useText(categoryText);
   const conditionName = useText(conditionText);
   const format = useFormat();
@@ -62,7 +63,7 @@ export function FilterSheet({ filters, onApply, onClose }: Props) {
         control={control}
         name="category"
         label={t('category')}
-        optional
+        noneLabel={common('all')}
         options={CATEGORIES}
         labelOf={categoryName}
       />
@@ -76,7 +77,7 @@ export function FilterSheet({ filters, onApply, onClose }: Props) {
         control={control}
         name="condition"
         label={t('condition')}
-        optional
+        noneLabel={common('all')}
         options={CONDITIONS}
         labelOf={conditionName}
       />

@@ -1,10 +1,9 @@
 import { SIZE_KINDS, type Wardrobe } from '@danchu/domain';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { useText } from '../../i18n';
 import { wardrobeText } from '../../i18n/text/wardrobe';
-import { radius, space } from '../../theme';
+import { space } from '../../theme';
 
 /** The owner's height and usual sizes, against which a buyer reads the worn photos. */
 export function Fit({ wardrobe: { heightCm, usualSizes } }: { wardrobe: Wardrobe }) {
@@ -16,27 +15,20 @@ export function Fit({ wardrobe: { heightCm, usualSizes } }: { wardrobe: Wardrobe
   if (facts.length === 0) return null;
 
   return (
-    <Card inset role="group" aria-label={t('fit')} style={styles.label}>
+    <View role="group" aria-label={t('fit')} style={styles.facts}>
       {facts.map(({ name, value }) => (
         <View key={name} accessible style={styles.fact}>
-          <Text variant="caption" tone="soft">
+          <Text variant="caption" tone="muted">
             {name}
           </Text>
           <Text variant="captionStrong">{value}</Text>
         </View>
       ))}
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  label: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: space.lg,
-    rowGap: space.xs,
-    paddingVertical: space.sm,
-    borderRadius: radius.field,
-  },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
   fact: { flexDirection: 'row', gap: space.xs },
 });

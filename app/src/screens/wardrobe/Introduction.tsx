@@ -9,10 +9,11 @@ import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useText } from '../../i18n';
 import { wardrobeText } from '../../i18n/text/wardrobe';
-import { radius, space, useIsWide } from '../../theme';
+import { space, useIsWide } from '../../theme';
+import { AvatarRow } from './AvatarRow';
 import { Fit } from './Fit';
-import { COVER_SHAPE, Masthead } from './Masthead';
 import type { OnEdit } from './useEditor';
+import { WardrobeCover, WardrobeCoverSkeleton } from './WardrobeCover';
 
 interface Props {
   owner: User;
@@ -20,20 +21,17 @@ interface Props {
   onEdit?: OnEdit;
 }
 
+/** Compact, so that the first row of items starts above the fold. */
 export function Introduction({ owner, onEdit }: Props) {
   const isWide = useIsWide();
   return (
-    <View style={styles.stack}>
-      <Masthead owner={owner} onEdit={onEdit} />
-      <View style={isWide ? styles.columns : styles.stack}>
-        <View style={[styles.stack, isWide && styles.column]}>
-          <Identity owner={owner} />
-          <About owner={owner} isMine={onEdit !== undefined} />
-        </View>
-        <View style={[styles.stack, isWide && styles.column]}>
-          <Fit wardrobe={owner.wardrobe} />
-          <SellerCard sellerId={owner.id} named={false} />
-        </View>
+    <View style={isWide && styles.columns}>
+      <WardrobeCover coverKey={owner.wardrobe.coverKey} onEdit={onEdit} />
+      <View style={[styles.profile, isWide && styles.column]}>
+        <AvatarRow owner={owner} onEdit={onEdit} />
+        <Identity owner={owner} />
+        <About owner={owner} isMine={onEdit !== undefined} />
+        <SellerCard sellerId={owner.id} compact />
       </View>
     </View>
   );
@@ -41,10 +39,10 @@ export function Introduction({ owner, onEdit }: Props) {
 
 function Identity({ owner }: { owner: User }) {
   return (
-    <View style={styles.identity}>
-      <SellerName sellerId={owner.id} variant="title" heading={1} numberOfLines={3} />
+    <View>
+      <SellerName sellerId={owner.id} variant="section" heading={1} numberOfLines={3} />
       {owner.verified && (
-        <View style={styles.reach}>
+        <View style={styles.socialRow}>
           <VerifiedHandleLink verified={owner.verified} />
           <FollowerCount influencer={owner} variant="control" tone="main" />
         </View>
@@ -55,16 +53,23 @@ function Identity({ owner }: { owner: User }) {
 
 function About({ owner: { bio, wardrobe }, isMine }: { owner: User; isMine: boolean }) {
   const t = useText(wardrobeText);
-  if (!bio && wardrobe.styleTags.length === 0)
-    return isMine && <Text tone="muted">{t('introduce')}</Text>;
+  const hashtags = wardrobe.styleTags.map((tag) => `#${tag}`);
+  const showsPrompt = isMine && !bio && hashtags.length === 0;
+
   return (
     <View style={styles.about}>
+      {showsPrompt && <Text tone="muted">{t('introduce')}</Text>}
       {bio ? <Text tone="soft">{bio}</Text> : null}
-      <View style={styles.tags}>
-        {wardrobe.styleTags.map((tag) => (
-          <Text key={tag} variant="control" tone="muted">{`#${tag}`}</Text>
-        ))}
-      </View>
+      {hashtags.length > 0 && (
+        <View style={styles.tags}>
+          {hashtags.map((hashtag) => (
+            <Text key={hashtag} variant="caption" tone="muted" style={styles.tag}>
+              {hashtag}
+            </Text>
+          ))}
+        </View>
+      )}
+      <Fit wardrobe={wardrobe} />
     </View>
   );
 }
@@ -72,7 +77,7 @@ function About({ owner: { bio, wardrobe }, isMine }: { owner: User; isMine: bool
 export function IntroductionSkeleton() {
   return (
     <View style={styles.skeleton}>
-      <Skeleton style={[COVER_SHAPE, styles.skeletonCover]} />
+      <WardrobeCoverSkeleton />
       <Skeleton style={styles.skeletonName} />
       <TileSkeletons rows={1} />
     </View>
@@ -80,14 +85,13 @@ export function IntroductionSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: space.md },
-  columns: { flexDirection: 'row', gap: space.huge },
-  column: { flex: 1 },
-  identity: { gap: space.xs },
-  reach: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.lg },
+  columns: { flexDirection: 'row', gap: space.xxl },
+  column: { flex: 1, justifyContent: 'center' },
+  profile: { gap: space.sm },
+  socialRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.lg },
   about: { gap: space.xs, paddingBottom: space.xs },
   tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  tag: { flexShrink: 1 },
   skeleton: { gap: space.xl, paddingHorizontal: space.gutter },
-  skeletonCover: { borderRadius: radius.cover },
   skeletonName: { width: '45%', height: space.xxl },
 });

@@ -25,7 +25,7 @@ export function PinCorner({ item }: { item: Item }) {
     return (
       <IconButton
         icon={Pin}
-        variant="onPhoto"
+        variant="onTile"
         filled={isPinned}
         label={t(isPinned ? 'unpin' : 'pin')}
         onPress={toggle}

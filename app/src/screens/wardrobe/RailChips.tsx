@@ -7,7 +7,7 @@ import type { Pages } from '../../api';
 import type { RailFilters } from '../../api/queries/wardrobes';
 import { Chip, ChipRow } from '../../components/Chip';
 import { SortChoice } from '../../components/items/SortChoice';
-import { categoryText, commonText, useText } from '../../i18n';
+import { categoryText, useText } from '../../i18n';
 import { tileText } from '../../i18n/text/tiles';
 import { wardrobeText } from '../../i18n/text/wardrobe';
 import { space } from '../../theme';
@@ -22,7 +22,6 @@ interface Props {
 
 export function RailChips({ rail: { data: pieces = [], hasMore }, filters, onChange }: Props) {
   const t = useText(wardrobeText);
-  const common = useText(commonText);
   const categoryName = useText(categoryText);
   const getTileText = useText(tileText);
   const [asksSort, setAsksSort] = useState(false);
@@ -39,23 +38,6 @@ export function RailChips({ rail: { data: pieces = [], hasMore }, filters, onCha
 
   return (
     <View style={styles.chips}>
-      {categories.length > 0 && (
-        <ChipRow>
-          <Chip
-            label={common('all')}
-            selected={!filters.category}
-            onPress={() => change({ category: null })}
-          />
-          {categories.map((category) => (
-            <Chip
-              key={category}
-              label={categoryName(category)}
-              selected={category === filters.category}
-              onPress={() => change({ category: category === filters.category ? null : category })}
-            />
-          ))}
-        </ChipRow>
-      )}
       <ChipRow>
         <Chip
           icon={ArrowUpDown}
@@ -64,6 +46,14 @@ export function RailChips({ rail: { data: pieces = [], hasMore }, filters, onCha
           selected={asksSort}
           onPress={() => setAsksSort(!asksSort)}
         />
+        {categories.map((category) => (
+          <Chip
+            key={category}
+            label={categoryName(category)}
+            selected={category === filters.category}
+            onPress={() => change({ category: category === filters.category ? null : category })}
+          />
+        ))}
         {sizeKeys.map((sizeKey) => (
           <Chip
             key={sizeKey}
@@ -91,4 +81,4 @@ export function RailChips({ rail: { data: pieces = [], hasMore }, filters, onCha
   );
 }
 
-const styles = StyleSheet.create({ chips: { marginTop: -space.xs } });
+const styles = StyleSheet.create({ chips: { marginVertical: -space.xs } });

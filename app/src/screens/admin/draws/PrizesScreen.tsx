@@ -1,4 +1,5 @@
 import { coverKeyOf, type Order } from '@danchu/domain';
+import Gift from 'lucide-react-native/icons/gift';
 import Package from 'lucide-react-native/icons/package';
 import { StyleSheet } from 'react-native';
 import { usePages } from '../../../api';
@@ -51,6 +52,7 @@ function PrizeRow({ order }: { order: Order }) {
       leading={
         <Photo
           mediaKey={coverKeyOf(order.listing)}
+          fallbackIcon={Gift}
           ratio={layout.tileRatio}
           rounded={radius.chip}
           style={styles.photo}

@@ -143,5 +143,5 @@ function Story({ control }: SectionProps) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, rowGap: space.md },
-  measurement: { flexBasis: 96, flexGrow: 1 },
+  measurement: { flexBasis: 116, flexGrow: 1 },
 });

@@ -7,7 +7,7 @@ import { PhotoField } from '../../../components/photos/PhotoField';
 import { commonText, useText } from '../../../i18n';
 import { wardrobeText } from '../../../i18n/text/wardrobe';
 import { useMember } from '../../../session';
-import { COVER_SHAPE } from '../Masthead';
+import { COVER_SHAPE } from '../WardrobeCover';
 
 const PREVIEWS = { cover: { ratio: COVER_SHAPE.aspectRatio }, avatar: { round: true } };
 
