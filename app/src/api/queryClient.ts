@@ -1,5 +1,5 @@
 import { MINUTE, type CollectionName } from '@danchu/domain';
-import { QueryClient, replaceEqualDeep } from '@tanstack/react-query';
+import { QueryClient, replaceEqualDeep, type QueryKey } from '@tanstack/react-query';
 import { documentOf, type Description, type Row } from './descriptions';
 
 /** How long an answer that no screen shows stays in memory. */
@@ -37,12 +37,16 @@ export function shareKeptRows(collection: CollectionName, rows: Row[]) {
   }
 }
 
+async function refetchQueries(queryKey: QueryKey) {
+  // `invalidateQueries` alone keeps a first fetch that is in flight, whose result may predate the change.
+  await queryClient.cancelQueries({ queryKey, predicate: ({ state }) => state.data === undefined });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
 /** After a change: reads again what is not live, for a whole collection or for one description. */
 export const refresh = (...subjects: (CollectionName | Description)[]): Promise<unknown> =>
   Promise.all(
     subjects.map((subject) =>
-      queryClient.invalidateQueries({
-        queryKey: [typeof subject === 'string' ? { collection: subject } : subject],
-      }),
+      refetchQueries([typeof subject === 'string' ? { collection: subject } : subject]),
     ),
   );

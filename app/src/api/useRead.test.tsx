@@ -132,6 +132,18 @@ test('fetched pages are each read once, until something changes them', async () 
   await pages.becomes({ data: [bag, hat] });
 });
 
+test('a refresh during the first fetch discards that fetch and reads again', async () => {
+  let resolveFirstFetch = (_answer: null) => {};
+  mockDatabase.fetch.mockReturnValueOnce(new Promise((resolve) => (resolveFirstFetch = resolve)));
+  const read = show(() => useRead(documentOf('items', 'coat')));
+  await waitFor(() => expect(mockDatabase.fetch).toHaveBeenCalledTimes(1));
+
+  void refresh('items');
+  resolveFirstFetch(null);
+
+  await read.becomes({ status: 'ready', data: coat });
+});
+
 describe.each([
   ['a read', () => useRead(cheapest, KEPT_LIVE)],
   ['live pages', () => usePages(cheapest, KEPT_LIVE)],
