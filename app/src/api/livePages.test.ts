@@ -30,6 +30,7 @@ async function open(limit: number, rows: ReturnType<typeof priced>) {
   return {
     state: pages.store.getState,
     loadMore: pages.loadMore,
+    setVisibleIds: pages.setVisibleIds,
     stop: () => stop(),
     restart() {
       stop();
@@ -113,4 +114,35 @@ test('more arrivals than one query may hold leave no gap', async () => {
 
   expect(list.state()).toMatchObject({ rows: priced(2, 1), hasMore: true });
   expect(mockDatabase.listeners.size).toBe(1);
+});
+
+describe('after a restart with five pages of 100 rows loaded', () => {
+  async function restartLongList() {
+    const list = await open(100, priced(450, 1));
+    while (list.state().hasMore) {
+      list.loadMore();
+      await settle();
+    }
+    list.setVisibleIds(['p450']);
+    list.restart();
+    await settle();
+    return list;
+  }
+
+  test('only the first 200 rows and the visible page have listeners', async () => {
+    await restartLongList();
+
+    const cursors = [...mockDatabase.listeners].map(({ description }) => description.after);
+    expect(cursors).toEqual([undefined, [100, 'p100'], [400, 'p400']]);
+  });
+
+  test('a page that becomes visible receives the changes it missed', async () => {
+    const list = await restartLongList();
+    mockDatabase.rows.delete('p250');
+
+    list.setVisibleIds(['p260']);
+    await settle();
+
+    expect(list.state().rows).toEqual(mockDatabase.sorted());
+  });
 });

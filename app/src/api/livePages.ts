@@ -11,8 +11,15 @@ interface Page<T> {
   /** It outgrew the page size, so its listener asks for everything up to its end. */
   isStretched?: boolean;
   rows?: T[];
+  /** Set while the page's listener is open. */
   stop?: () => void;
 }
+
+/**
+ * After a restart, listeners resume at once for this many leading rows. Later pages resume when one
+ * of their rows is visible, so returning to a list costs the same however far it was scrolled.
+ */
+export const ALWAYS_LIVE_ROW_COUNT = 200;
 
 export interface LivePagesState<T> {
   rows: T[] | undefined;
@@ -40,6 +47,7 @@ export function createLivePages<T extends Row>(query: QueryDescription<T>) {
   const store = createStore<LivePagesState<T>>(() => NOTHING_YET);
   /** Set while listening. */
   let onError: ((error: Error) => void) | null = null;
+  let visibleIds = new Set<string>();
 
   function publish() {
     const lastRows = pages.at(-1)?.rows;
@@ -80,17 +88,34 @@ export function createLivePages<T extends Row>(query: QueryDescription<T>) {
     page.through = undefined;
   }
 
+  function resumePages() {
+    for (const [index, page] of pages.entries()) {
+      if (page.stop) continue;
+      const isLeading = index * query.limit < ALWAYS_LIVE_ROW_COUNT;
+      const isVisible = page.rows?.some(({ id }) => visibleIds.has(id));
+      if (isLeading || isVisible || !page.rows?.length) follow(page);
+    }
+  }
+
   return {
     store,
 
     /** Returns the function that stops listening. The pages stay, for the next start. */
     start(reportError: (error: Error) => void) {
       onError = reportError;
-      pages.forEach(follow);
+      resumePages();
       return () => {
         onError = null;
-        for (const page of pages) page.stop?.();
+        for (const page of pages) {
+          page.stop?.();
+          page.stop = undefined;
+        }
       };
+    },
+
+    setVisibleIds(ids: string[]) {
+      visibleIds = new Set(ids);
+      resumePages();
     },
 
     loadMore() {

@@ -20,6 +20,8 @@ export type Pages<T> = Read<T[]> & {
   moreError: Error | null;
   /** Does nothing while a page is on its way, or at the end. */
   loadMore: () => void;
+  /** Set on a live list, which resumes the listeners of the rows that are in the viewport. */
+  setVisibleIds?: (ids: string[]) => void;
 };
 
 type DataOf<Reads> = { [K in keyof Reads]: Reads[K] extends Read<infer T> ? T : never };

@@ -1,5 +1,6 @@
 import type { CollectionName } from '@danchu/domain';
 import { useEffect, useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { saveAnswer, savedAnswer, type Shelf } from '../device/answerCache';
 import { useDevice } from '../device/storage';
 import type { Row } from './descriptions';
@@ -46,4 +47,10 @@ export function useKeptAnswer<T>(
   }, [rowsOf, kept]);
 
   return isWaiting ? kept : fresh;
+}
+
+/** The first `count` rows. The array keeps its identity as later pages load, so it is saved once. */
+export function useFirstRows<T>(rows: T[] | undefined, count: number): T[] | undefined {
+  const selectFirstRows = useShallow((allRows: T[] | undefined) => allRows?.slice(0, count));
+  return selectFirstRows(rows);
 }

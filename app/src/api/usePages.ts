@@ -9,7 +9,7 @@ import { useOnline } from './online';
 import { fetchOnce } from './reads';
 import type { Pages } from './results';
 import { useFetchedPages, type FetchedPage } from './useFetchedPages';
-import { useKeptAnswer } from './useKeptAnswer';
+import { useFirstRows, useKeptAnswer } from './useKeptAnswer';
 import { useListener } from './useListener';
 import type { ReadOptions } from './useRead';
 import { useReadState } from './useReadState';
@@ -45,6 +45,7 @@ function useLivePages<T extends Row>(query: QueryDescription<T> | null): Pages<T
     isLoadingMore: isLoadingMore && isOnline && !error,
     moreError: rows ? error : null,
     loadMore: () => (error ? retry() : pages?.loadMore()),
+    setVisibleIds: pages?.setVisibleIds,
   };
 }
 
@@ -57,7 +58,7 @@ export function usePages<T extends Row>(
   const fetched = useFetchedPages<T, Cursor>(live ? null : query, (at) => fetchPage(query, at));
   const pages = live ? followed : fetched;
 
-  const firstRows = useMemo(() => pages.data?.slice(0, KEPT_ROWS), [pages.data]);
+  const firstRows = useFirstRows(pages.data, KEPT_ROWS);
   const key = keep && query ? hashKey([query, 'pages']) : null;
   const kept = useKeptAnswer(key, firstRows, { rowsOf: query?.collection });
 

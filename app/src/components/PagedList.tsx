@@ -66,6 +66,9 @@ export function PagedList<T extends { id: string }>({
       numColumns={columns}
       onEndReached={pages.moreError ? undefined : pages.loadMore}
       onEndReachedThreshold={1}
+      onViewableItemsChanged={({ viewableItems }) =>
+        pages.setVisibleIds?.(viewableItems.map(({ key }) => key))
+      }
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

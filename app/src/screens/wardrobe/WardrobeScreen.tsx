@@ -1,12 +1,11 @@
 import { paths } from '@danchu/domain';
 import { useEffect, useState } from 'react';
-import { useRead } from '../../api';
-import { sellerById } from '../../api/queries/trust';
 import { markSeen } from '../../components/following/markSeen';
 import { WardrobeMarkets } from '../../components/markets/WardrobeMarkets';
 import { ReadView } from '../../components/ReadView';
 import { Screen } from '../../components/Screen';
 import { SellerName } from '../../components/sellers/SellerName';
+import { useSellerRead } from '../../components/sellers/useSeller';
 import { ShareButton } from '../../components/sharing/ShareButton';
 import { ReportMenu } from '../../components/trust/ReportMenu';
 import { useText } from '../../i18n';
@@ -20,7 +19,7 @@ import { WardrobeList } from './WardrobeList';
 export function WardrobeScreen({ userId }: { userId: string }) {
   const t = useText(wardrobeText);
   const isMine = useMyId() === userId;
-  const read = useRead(sellerById(userId), { live: true, keep: true });
+  const read = useSellerRead(userId);
   const [isPastName, setIsPastName] = useState(false);
   const editor = useEditor();
   const title = read.data ? t('title', { name: read.data.nickname }) : undefined;

@@ -188,3 +188,36 @@ test('500 evenly busy follows cost under a fifth of a page from every group', ()
   expectRight(feed, catalogue, sellers(500));
   expect(catalogue.reads.length).toBeLessThan((17 * FEED_PAGE_SIZE) / 5);
 });
+
+describe('after a restart with 310 pieces loaded', () => {
+  function restartLongFeed() {
+    const catalogue = new Catalogue();
+    for (let time = 0; time < 310; time += 1) catalogue.add('seller0', time);
+    const { feed, stop } = openFeed(catalogue, sellers(1));
+    while (feed.store.getState().hasMore) {
+      feed.loadMore();
+      catalogue.settle();
+    }
+    feed.setVisibleIds(['piece0']);
+    stop();
+    catalogue.reads = [];
+    feed.start(catalogue.listen);
+    catalogue.settle();
+    return { feed, catalogue };
+  }
+
+  test('only the first 200 pieces and the visible last page are read', () => {
+    expect(restartLongFeed().catalogue.reads).toHaveLength(200 + 10);
+  });
+
+  test('a page that becomes visible receives the changes it missed', () => {
+    const { feed, catalogue } = restartLongFeed();
+    const piece = catalogue.pieces[50];
+    catalogue.replace(piece, { ...piece, sold: true });
+
+    feed.setVisibleIds([piece.id]);
+    catalogue.settle();
+
+    expectRight(feed, catalogue, sellers(1));
+  });
+});

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
+import { ALWAYS_LIVE_ROW_COUNT } from '../../../api/livePages';
 import { FEED_PAGE_SIZE, mergeGroups, type Piece } from './merge';
-import type { Stretch } from './stretches';
+import { isAtOrAbove, type Stretch } from './stretches';
 
 /** The most values that Firestore takes in an `in` filter. */
 const GROUP_SIZE = 30;
@@ -11,6 +12,7 @@ export type Listen<T> = (stretch: Stretch, onPieces: (pieces: T[]) => void) => (
 interface OpenStretch<T> extends Stretch {
   pieces: T[];
   isAnswered?: boolean;
+  /** Set while the stretch's listener is open. */
   stop?: () => void;
 }
 
@@ -39,6 +41,7 @@ export function createLiveFeed<T extends Piece>() {
   let wanted = FEED_PAGE_SIZE;
   /** Set while the feed is in view. */
   let listen: Listen<T> | null = null;
+  let visibleIds = new Set<string>();
 
   const allStretches = () => groups.flatMap(({ stretches }) => stretches);
 
@@ -62,17 +65,36 @@ export function createLiveFeed<T extends Piece>() {
     store.setState({ pieces, hasMore, isLoadingMore: false });
   }
 
+  function resumeStretches() {
+    const lastLeadingPiece = store.getState().pieces?.[ALWAYS_LIVE_ROW_COUNT - 1];
+    for (const stretch of allStretches()) {
+      if (stretch.stop) continue;
+      const { after, pieces } = stretch;
+      const isLeading = !after || !lastLeadingPiece || !isAtOrAbove(lastLeadingPiece, after);
+      const isVisible = pieces.some(({ id }) => visibleIds.has(id));
+      if (isLeading || isVisible || pieces.length === 0) open(stretch);
+    }
+  }
+
   return {
     store,
 
     /** Returns the function that stops listening. What was loaded stays, for the next start. */
     start(listenWith: Listen<T>) {
       listen = listenWith;
-      allStretches().forEach(open);
+      resumeStretches();
       return () => {
         listen = null;
-        for (const { stop } of allStretches()) stop?.();
+        for (const stretch of allStretches()) {
+          stretch.stop?.();
+          stretch.stop = undefined;
+        }
       };
+    },
+
+    setVisibleIds(ids: string[]) {
+      visibleIds = new Set(ids);
+      resumeStretches();
     },
 
     follow(sellerIds: string[]) {

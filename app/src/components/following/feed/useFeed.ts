@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import {
   listen,
+  useFirstRows,
   useKeptAnswer,
   useListener,
   useOnline,
@@ -40,7 +41,7 @@ export function useFeed(): Pages<Item> {
     feed.start((stretch, onPieces) => listen(queryFor(stretch), onPieces, onError)),
   );
 
-  const firstPage = useMemo(() => pieces?.slice(0, FEED_PAGE_SIZE), [pieces]);
+  const firstPage = useFirstRows(pieces, FEED_PAGE_SIZE);
   const kept = useKeptAnswer('feed', firstPage, { rowsOf: 'items' });
   const data = useMemo(() => {
     const followed = new Set(followedIds);
@@ -54,5 +55,6 @@ export function useFeed(): Pages<Item> {
     isLoadingMore: isLoadingMore && isOnline && !error,
     moreError: data ? error : null,
     loadMore: error ? retry : feed.loadMore,
+    setVisibleIds: feed.setVisibleIds,
   };
 }
