@@ -52,13 +52,13 @@ test('it refunds a charge that came with no webhook, long after anyone was askin
   expect(amountsMoved(shop).refunds).toEqual([53_000]);
 });
 
-test('no day is skipped after a scheduler outage of 20 days', async () => {
+test('no day is skipped after a scheduler outage of 40 days', async () => {
   const shop = openShop();
   await shop.order('paid');
-  await shop.pass(20 * DAY);
+  await shop.pass(40 * DAY);
   await shop.pass(HOUR);
 
-  const expectedDays = Array.from({ length: 20 }, (_, offset) => dayAfter('2026-05-11', offset));
+  const expectedDays = Array.from({ length: 40 }, (_, offset) => dayAfter('2026-05-11', offset));
   const reconciliations = await shop.all('reconciliations');
   expect(reconciliations.map(({ day }) => day)).toEqual(expectedDays);
 });

@@ -5,7 +5,7 @@ import { reconcileJob } from './reconcile';
 
 const CURSOR_ID = 'reconciliation';
 /** Limits the load on the gateway after an outage. The next run continues from the cursor. */
-const MAX_BACKLOG_DAYS_PER_RUN = 14;
+const MAX_BACKLOG_DAYS_PER_RUN = 31;
 
 const enqueueDay = (ctx: Context, day: Day) => enqueueOnce(ctx, reconcileJob, day, { day });
 
