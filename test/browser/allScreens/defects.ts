@@ -1,0 +1,36 @@
+import type { Page } from '@playwright/test';
+
+/** react-native-web sets `dir` on every `Text` and `TextInput`. */
+const TEXT_AND_ICON_SELECTOR = ':is([dir=auto], svg):visible';
+
+/** i18n-js's missing-key marker, an unfilled placeholder, an enum value or a stringified non-value. */
+const RAW_VALUE = /\[missing .*?\]|%\{\w+\}|\b[a-z]+(?:_[a-z]+)+\b|\b(?:undefined|null|NaN)\b/g;
+
+/** Runs in the page. Returns each text or icon that crosses the side of a screen, card, button or photo. */
+function filterOverflowingContent(elements: Element[]): string[] {
+  const tolerancePx = 1;
+
+  const overflowing = elements.filter((element) => {
+    const { left, right } = element.getBoundingClientRect();
+    for (let parent = element.parentElement; parent; parent = parent.parentElement) {
+      const { overflowX, backgroundColor } = getComputedStyle(parent);
+      const isHorizontalScroller = overflowX === 'auto' || overflowX === 'scroll';
+      if (isHorizontalScroller) return false;
+
+      const hasVisibleEdge = overflowX === 'hidden' || backgroundColor !== 'rgba(0, 0, 0, 0)';
+      const bounds = parent.getBoundingClientRect();
+      const isOutside = left < bounds.left - tolerancePx || right > bounds.right + tolerancePx;
+      if (hasVisibleEdge && isOutside) return true;
+    }
+    return false;
+  });
+  return overflowing.map((element) => element.textContent || element.outerHTML);
+}
+
+export const findOverflowingContent = (page: Page) =>
+  page.locator(TEXT_AND_ICON_SELECTOR).evaluateAll(filterOverflowingContent);
+
+export async function findRawValues(page: Page): Promise<string[]> {
+  const visibleText = await page.locator('body').innerText();
+  return visibleText.match(RAW_VALUE) ?? [];
+}
