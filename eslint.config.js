@@ -32,6 +32,26 @@ const importsOf = (files, ...patterns) => ({
   rules: { 'no-restricted-imports': ['error', { patterns: [devCode, wholePackage, ...patterns] }] },
 });
 
+/** TypeScript accepts these, but React Native 0.86's Hermes does not implement them. */
+const missingInHermes = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
+
+const browserOnlyGlobals = [
+  'crypto',
+  'document',
+  'history',
+  'localStorage',
+  'location',
+  'navigator',
+  'sessionStorage',
+  'window',
+].map((name) => ({ name, message: 'It is missing or incomplete on a phone. Use a .web.ts file.' }));
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '**/.data', '**/.cache', '**/test-results']),
   expo,
@@ -59,6 +79,14 @@ module.exports = defineConfig([
   importsOf(['app/index.tsx', 'app/src/**'], serverCode, firebase, navigator),
   importsOf(['app/src/api/**'], serverCode, navigator),
   importsOf(['app/src/shell/**'], serverCode, firebase),
+  {
+    files: ['app/index.tsx', 'app/src/**', 'domain/src/**'],
+    ignores: ['**/*.test.*', '**/*.web.*'],
+    rules: {
+      'no-restricted-properties': ['error', ...missingInHermes],
+      'no-restricted-globals': ['error', ...browserOnlyGlobals],
+    },
+  },
   {
     files: ['domain/src/**', 'functions/src/{services,routers,workers}/**'],
     ignores: ['**/*.test.*'],
