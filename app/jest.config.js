@@ -9,6 +9,7 @@ const UNCOMPILED = [
   '@gorhom',
   '@?firebase',
   'lucide-react-native',
+  'pretendard',
   'toastify-react-native',
 ];
 
@@ -24,6 +25,6 @@ module.exports = {
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test-support/nativeModules.ts'],
-  // A test's first sheet compiles Reanimated.
+  // On a cold cache, a file's first test compiles the components that React Native loads lazily.
   testTimeout: 60_000,
 };

@@ -1,6 +1,12 @@
 import { configure } from '@testing-library/react-native';
+import { queryClient } from '../src/api/queryClient';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// A finite `gcTime` starts a timer for each unused query, which keeps the Jest worker from exiting.
+queryClient.setDefaultOptions({
+  queries: { ...queryClient.getDefaultOptions().queries, gcTime: Infinity },
+});
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

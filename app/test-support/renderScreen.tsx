@@ -1,12 +1,15 @@
 import type { Locale } from '@danchu/domain';
 import { render } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
+// The app imports this lazily. Importing it here compiles Reanimated before any test's timeout starts.
+import '../src/components/gestures';
+import { OverlayHost } from '../src/components/OverlayHost';
 import { ServicesContext, type Services } from '../src/integrations/services';
 import { setLocale } from '../src/i18n';
 import { GoContext, type Go } from '../src/shell/go';
 import { ScreenContext, type LeaveQuestion, type ScreenHandle } from '../src/shell/screenContext';
 
-const settings: Services['settings'] = {
+export const settings: Services['settings'] = {
   firebase: { apiKey: 'key', projectId: 'demo-screens' },
   webUrl: 'https://danchu.example',
   termsUrl: 'https://danchu.example/terms',
@@ -31,6 +34,7 @@ export function renderScreen(element: ReactElement, options: Options = {}) {
     backTo: jest.fn(),
     back: jest.fn(),
     open: jest.fn(),
+    getPath: () => '/',
     ...options.go,
   };
 
@@ -47,7 +51,9 @@ export function renderScreen(element: ReactElement, options: Options = {}) {
   const wrapper = ({ children }: { children: ReactNode }) => (
     <ServicesContext value={services}>
       <GoContext value={go}>
-        <ScreenContext value={handle}>{children}</ScreenContext>
+        <OverlayHost>
+          <ScreenContext value={handle}>{children}</ScreenContext>
+        </OverlayHost>
       </GoContext>
     </ServicesContext>
   );

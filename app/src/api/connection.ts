@@ -62,7 +62,10 @@ export function watchConnection(): () => void {
     else goOffline();
   });
   const foreground = AppState.addEventListener('change', (state) => {
-    if (state === 'active') void check();
+    if (state !== 'active') return;
+    // iOS delivers no network events in the background, so `hasNetwork` may be stale.
+    void NetInfo.refresh();
+    void check();
   });
   const stopRequests = onCheckRequest((reason) => {
     if (reason === 'silence' || performance.now() - checkedAt > TIME_KEEPS_FOR) void check();

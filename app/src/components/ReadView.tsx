@@ -56,6 +56,7 @@ export function Loading({ skeleton, onRetry }: { skeleton?: ReactNode; onRetry?:
         </View>
       ) : (
         <ActivityIndicator
+          accessible
           aria-label={t('loading')}
           color={colors.textMuted}
           style={styles.spinner}

@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsPushed, usePageTitle } from '../shell/screenContext';
+import { ScreenOffsetContext, useIsPushed, usePageTitle } from '../shell/screenContext';
 import { colors, layout, space, useIsWide } from '../theme';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { Scroller } from './Scroller';
@@ -37,6 +37,8 @@ export function Screen({
   const isWide = useIsWide();
   // On a phone the tab bar keeps a tab's screen clear of the home bar.
   const bottom = useIsPushed() || isWide ? insets.bottom : 0;
+  // The keyboard covers the home bar, so the `bottom` inset may slide under it.
+  const keyboardOffset = use(ScreenOffsetContext) - bottom;
   const refresh = useRefresh(onRefresh);
   usePageTitle(header.title);
 
@@ -50,7 +52,7 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={-bottom}
+      keyboardVerticalOffset={keyboardOffset}
       style={[styles.screen, frame]}
     >
       <View style={columns[width]}>

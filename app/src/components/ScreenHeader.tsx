@@ -6,7 +6,8 @@ import { useGo } from '../shell/go';
 import { useIsPushed } from '../shell/screenContext';
 import { space } from '../theme';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { MAX_BAR_TEXT_SCALE, Text } from './Text';
+import { useAndroidBack } from './useAndroidBack';
 
 export interface ScreenHeaderProps {
   /** It also names the browser's tab. */
@@ -15,7 +16,7 @@ export interface ScreenHeaderProps {
   heading?: ReactNode;
   /** `IconButton`s at the right. */
   actions?: ReactNode;
-  /** In place of going back a screen. */
+  /** Replaces going back a screen, for the arrow and for Android's Back. */
   onBack?: () => void;
 }
 
@@ -27,7 +28,12 @@ export function ScreenHeader({ title, heading, actions, onBack }: ScreenHeaderPr
       {hasBack && <BackButton onPress={onBack} />}
       <View style={styles.title}>
         {heading === undefined && title ? (
-          <Text variant={hasBack ? 'heading' : 'title'} heading={1} numberOfLines={1}>
+          <Text
+            variant={hasBack ? 'heading' : 'title'}
+            heading={1}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+          >
             {title}
           </Text>
         ) : (
@@ -42,6 +48,7 @@ export function ScreenHeader({ title, heading, actions, onBack }: ScreenHeaderPr
 function BackButton({ onPress }: { onPress?: () => void }) {
   const t = useText(commonText);
   const go = useGo();
+  useAndroidBack(onPress);
   return (
     <IconButton
       icon={ArrowLeft}

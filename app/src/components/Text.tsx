@@ -1,4 +1,9 @@
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  StyleSheet,
+  useWindowDimensions,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 import { colors, typography, type TextVariant } from '../theme';
 
 const tones = StyleSheet.create({
@@ -17,6 +22,9 @@ export type TextTone = keyof typeof tones;
 export const MAX_TEXT_SCALE = 2;
 /** For text in a bar or grid cell that can neither wrap freely nor scroll. */
 export const MAX_BAR_TEXT_SCALE = 1.4;
+
+/** The factor by which body text is enlarged. */
+export const useTextScale = (): number => Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { OverlayHost } from '../components/OverlayHost';
 import { StandingWatcher } from '../components/sellers/StandingWatcher';
 import { ToastHost } from '../components/toast';
 import { ServicesContext, type Services } from '../integrations/services';
@@ -30,9 +31,11 @@ export function App(services: Services) {
             <SessionKeeper />
             <PushReceiver />
             <StandingWatcher />
-            <OfflineFrame>
-              <Navigation startsAtHome={signOuts > 0} />
-            </OfflineFrame>
+            <OverlayHost>
+              <OfflineFrame>
+                <Navigation startsAtHome={signOuts > 0} />
+              </OfflineFrame>
+            </OverlayHost>
           </ErrorBoundary>
           <ToastHost />
         </SafeAreaProvider>

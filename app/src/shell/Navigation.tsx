@@ -2,21 +2,23 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type NavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { commonText, useText } from '../i18n';
 import { useServices } from '../integrations/services';
 import { colors, useIsWide } from '../theme';
-import { linkingFor, NOT_FOUND, TABS } from './linking';
+import { NOT_FOUND, TABS } from './linking';
+import { createLinkingOptions } from './linkingOptions';
 import { navigator } from './navigator';
 import { NotFoundScreen } from './NotFoundScreen';
 import { RouteHost } from './RouteHost';
 import { PUSHED_NAMES, TAB_NAMES } from './routes';
 import { Sidebar } from './Sidebar';
 import { TabBar } from './TabBar';
+import { usePhotoRecovery } from './usePhotoRecovery';
 
 // Without it, a browser leaves the tabs that are out of view within the keyboard's reach.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -47,10 +49,11 @@ function Tabs() {
 export function Navigation({ startsAtHome }: { startsAtHome: boolean }) {
   const t = useText(commonText);
   const { webUrl } = useServices().settings;
-  const linking = useMemo(() => linkingFor(webUrl), [webUrl]);
+  const linking = useMemo(() => createLinkingOptions(webUrl), [webUrl]);
   const isWide = useIsWide();
   const [tab, setTab] = useState<string>();
   const noteTab = () => setTab(tabIn(navigator.getRootState()));
+  const recoverPhotos = usePhotoRecovery();
 
   return (
     <NavigationContainer
@@ -61,7 +64,10 @@ export function Navigation({ startsAtHome }: { startsAtHome: boolean }) {
       documentTitle={{
         formatter: (options) => [options?.title, t('appName')].filter(Boolean).join(' · '),
       }}
-      onReady={noteTab}
+      onReady={() => {
+        noteTab();
+        void recoverPhotos();
+      }}
       onStateChange={noteTab}
     >
       <View style={styles.columns}>

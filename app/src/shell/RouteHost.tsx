@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { ReadView } from '../components/ReadView';
 import { Screen } from '../components/Screen';
 import { AccessGate } from './AccessGate';
@@ -46,6 +47,9 @@ function LateScreen({ name, params }: { name: RouteName; params: object | undefi
 export function RouteHost() {
   const route = useRoute();
   const name = route.name as RouteName;
+  const isFocused = useIsFocused();
+  // A covered screen stays mounted, so its input would keep the keyboard open.
+  useEffect(() => (isFocused ? () => Keyboard.dismiss() : undefined), [isFocused]);
   // The same element keeps a change of focus from redrawing the whole screen.
   const screen = useMemo(
     () => <LateScreen name={name} params={route.params} />,
@@ -53,7 +57,7 @@ export function RouteHost() {
   );
   return (
     <ScreenContext value={useScreenHandle(name)}>
-      <FocusContext value={useIsFocused()}>
+      <FocusContext value={isFocused}>
         <ErrorBoundary>
           <AccessGate name={name}>{screen}</AccessGate>
         </ErrorBoundary>

@@ -21,6 +21,8 @@ export interface Go {
   back(): void;
   /** Opens a path such as `/orders/abc`. */
   open(path: string): void;
+  /** The path of the focused screen, in the form that `open` accepts. */
+  getPath(): string;
 }
 
 export const GoContext = createContext<Go | null>(null);

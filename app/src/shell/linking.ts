@@ -1,5 +1,4 @@
 import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
 import { PUSHED_NAMES, routes, TAB_NAMES, type RouteName } from './routes';
 
 export const TABS = 'Tabs';
@@ -13,10 +12,3 @@ export const linkConfig = {
   initialRouteName: TABS,
   screens: { [TABS]: { screens: pathsOf(TAB_NAMES) }, ...pathsOf(PUSHED_NAMES), [NOT_FOUND]: '*' },
 } as LinkingOptions<ParamListBase>['config'];
-
-export const linkingFor = (webUrl: string): LinkingOptions<ParamListBase> => ({
-  prefixes: [createURL('/'), webUrl],
-  // A provider's answer to a sign-in belongs to expo-auth-session.
-  filter: (url) => !/[?#&]state=/.test(url),
-  config: linkConfig,
-});

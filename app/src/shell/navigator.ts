@@ -2,6 +2,7 @@ import {
   CommonActions,
   createNavigationContainerRef,
   findFocusedRoute,
+  getPathFromState,
   getStateFromPath,
   StackActions,
   type ParamListBase,
@@ -36,5 +37,9 @@ export const go: Go = {
     const state = getStateFromPath(path, linkConfig);
     const route = state && findFocusedRoute(state);
     to(route?.name ?? NOT_FOUND, route?.params);
+  },
+  getPath() {
+    const state = navigator.getRootState();
+    return state ? getPathFromState(state, linkConfig) : '/';
   },
 };

@@ -13,6 +13,8 @@ export interface ScreenHandle {
 
 export const ScreenContext = createContext<ScreenHandle | null>(null);
 export const FocusContext = createContext(true);
+/** The distance from the top of the window to the top of each screen. */
+export const ScreenOffsetContext = createContext(0);
 
 /** Whether this screen is the one in view. Outside any screen it is always true. */
 export const useIsFocused = (): boolean => use(FocusContext);

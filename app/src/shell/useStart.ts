@@ -19,6 +19,7 @@ maybeCompleteAuthSession();
 function usePageLanguage() {
   const locale = useLocale();
   useEffect(() => {
+    // eslint-disable-next-line no-restricted-globals -- Guarded by the platform check.
     if (Platform.OS === 'web') document.documentElement.lang = locale;
   }, [locale]);
 }

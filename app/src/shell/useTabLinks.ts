@@ -12,6 +12,7 @@ import { shellText } from '../i18n/text/shell';
 import { useMyId } from '../session';
 import { useGo } from './go';
 import { routes, TAB_NAMES, type TabName } from './routes';
+import { emitTabReselect } from './tabReselect';
 
 const ICONS: Record<TabName, LucideIcon> = {
   Home: House,
@@ -40,6 +41,7 @@ export function useTabLinks(current: string | undefined) {
       accessibilityState: { selected: isCurrent },
       onPress(event: GestureResponderEvent) {
         event.preventDefault();
+        if (isCurrent) emitTabReselect();
         go.to(name);
       },
     } as const;

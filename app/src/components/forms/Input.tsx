@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { commonText, useText } from '../../i18n';
 import { colors, space, typography } from '../../theme';
 import { MAX_TEXT_SCALE, Text } from '../Text';
 import { box } from './Field';
@@ -19,6 +20,20 @@ export interface InputProps extends Omit<TextInputProps, 'style' | 'maxLength'> 
   ref?: Ref<TextInput>;
 }
 
+/**
+ * Follows `value`, and takes typed text at once. Inside a sheet, a `value` from outside arrives one
+ * commit late, and `TextInput` would meanwhile revert the text and end the Hangul composition.
+ */
+function useInputText(value: string | undefined) {
+  const [text, setText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    setText(value);
+  }
+  return [text, setText] as const;
+}
+
 /** A bare text box, as for a search. A form uses `TextField`. */
 export function Input({
   label,
@@ -28,10 +43,14 @@ export function Input({
   trailing,
   mono,
   invalid,
+  value,
+  onChangeText,
   onFocus,
   onBlur,
   ...rest
 }: InputProps) {
+  const t = useText(commonText);
+  const [text, setText] = useInputText(value);
   const [focused, setFocused] = useState(false);
   return (
     <View
@@ -50,7 +69,14 @@ export function Input({
         maxFontSizeMultiplier={MAX_TEXT_SCALE}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.text}
+        // iOS number pads have no return key. This label adds one above them.
+        inputAccessoryViewButtonLabel={t('done')}
         {...rest}
+        value={text}
+        onChangeText={(typed) => {
+          setText(typed);
+          onChangeText?.(typed);
+        }}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);
@@ -84,6 +110,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   mono: { fontFamily: typography.mono.fontFamily },
-  multiline: { minHeight: 124, lineHeight, textAlignVertical: 'top' },
+  // At `maxHeight` it scrolls inside, and still fits above the keyboard on a small phone.
+  multiline: { minHeight: 124, maxHeight: 224, lineHeight, textAlignVertical: 'top' },
   trailing: { marginRight: -space.md },
 });

@@ -28,7 +28,10 @@ export function TextField<Typed extends FieldValues>({
   suggest,
   ...input
 }: TextFieldProps<Typed>) {
-  const { value, onChange, onBlur, frameRef, inputRef, error } = useField({ control, name });
+  const { value, onChange, onBlur, scrollAboveKeyboard, frameRef, inputRef, error } = useField({
+    control,
+    name,
+  });
   const text = String(value ?? '');
   const suggestions = suggest && !input.readOnly ? suggest(text) : [];
 
@@ -58,7 +61,13 @@ export function TextField<Typed extends FieldValues>({
         label={label}
         value={text}
         invalid={error !== undefined}
+        onFocus={(event) => {
+          scrollAboveKeyboard();
+          input.onFocus?.(event);
+        }}
         onChangeText={(typed) => {
+          // A multiline input grows as it is typed into.
+          if (input.multiline) scrollAboveKeyboard();
           onChange(typed);
           input.onChangeText?.(typed);
         }}

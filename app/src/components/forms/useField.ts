@@ -1,9 +1,9 @@
 import { readProblem, Refusal } from '@danchu/domain';
-import { useImperativeHandle, useRef } from 'react';
+import { use, useImperativeHandle, useRef } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import type { TextInput, View } from 'react-native';
 import { useErrorText } from '../../i18n';
-import { useReveal } from '../Scroller';
+import { FieldScrollContext } from '../Scroller';
 
 export interface Bound<Typed extends FieldValues> {
   control: Control<Typed>;
@@ -22,21 +22,25 @@ export function useField<Typed extends FieldValues>({ control, name }: Bound<Typ
     fieldState: { error },
   } = useController({ control, name });
   const errorText = useErrorText();
-  const reveal = useReveal();
+  const fieldScroll = use(FieldScrollContext);
   const frameRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
 
   useImperativeHandle(ref, () => ({
     focus() {
       inputRef.current?.focus();
-      reveal?.(frameRef.current);
+      fieldScroll?.scrollToField(frameRef.current);
     },
   }));
 
   return {
     value,
     onChange,
-    onBlur,
+    onBlur() {
+      fieldScroll?.setFocusedField(null);
+      onBlur();
+    },
+    scrollAboveKeyboard: () => fieldScroll?.setFocusedField(frameRef.current),
     frameRef,
     inputRef,
     error: error && errorText(refusalOf(error.message ?? '', value)),

@@ -1,30 +1,47 @@
-import type { ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { use, useEffect, useId, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { OverlayContext } from '../OverlayHost';
+import { useAndroidBack } from '../useAndroidBack';
+import { useAnnouncement } from '../useAnnouncement';
 
-interface Props {
+export interface OverlayProps {
   label: string;
   onClose: () => void;
   children: ReactNode;
 }
 
 /**
- * The platform's modal holds the focus and answers Android's Back and Escape. Unlike a portal it
- * renders with its parent, so Hangul composes correctly in a field whose state lives outside it.
+ * Renders `children` in the `OverlayHost`, where they see the root's contexts but not the screen's.
+ *
+ * It is not a `Modal`, which would cover toasts. On iOS a `Modal` also fails to open while another
+ * is closing, and blocks all touches if it unmounts under a picker or a second `Modal`.
  */
-export function Overlay({ label, onClose, children }: Props) {
+export function Overlay(props: OverlayProps) {
+  const setOverlay = use(OverlayContext);
+  if (!setOverlay) throw new Error('Overlay requires an OverlayHost ancestor');
+  const id = useId();
+  useLayoutEffect(() => setOverlay(id, <OverlayContent {...props} />), [setOverlay, id, props]);
+  useLayoutEffect(() => () => setOverlay(id, null), [setOverlay, id]);
+  return null;
+}
+
+function OverlayContent({ label, onClose, children }: OverlayProps) {
+  const container = useRef<View>(null);
+  useAndroidBack(onClose);
+  useAnnouncement(label);
+  useEffect(() => {
+    if (container.current) AccessibilityInfo.sendAccessibilityEvent(container.current, 'focus');
+  }, []);
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
+    <View
+      ref={container}
+      collapsable={false}
+      onAccessibilityEscape={onClose}
+      style={StyleSheet.absoluteFill}
     >
-      <SafeAreaProvider>
-        <GestureHandlerRootView>{children}</GestureHandlerRootView>
-      </SafeAreaProvider>
-    </Modal>
+      <GestureHandlerRootView>{children}</GestureHandlerRootView>
+    </View>
   );
 }

@@ -5,7 +5,7 @@ import { commonText, useText } from '../../i18n';
 import { colors, radius, space, useIsWide } from '../../theme';
 import { IconButton } from '../IconButton';
 import type { SheetProps } from '../Sheet';
-import { Text } from '../Text';
+import { MAX_BAR_TEXT_SCALE, Text } from '../Text';
 
 /** The library takes its handle as a component, with no way to pass it props. */
 export const SheetHandleContext = createContext<Pick<SheetProps, 'title' | 'onClose'> | null>(null);
@@ -20,7 +20,12 @@ export function SheetHandle() {
     <View style={styles.handle}>
       {!isWide && <View style={styles.grip} />}
       <View style={styles.row}>
-        <Text variant="heading" heading={2} style={styles.title}>
+        <Text
+          variant="heading"
+          heading={2}
+          maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+          style={styles.title}
+        >
           {sheet.title}
         </Text>
         <IconButton icon={X} label={t('close')} onPress={sheet.onClose} />

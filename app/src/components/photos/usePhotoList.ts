@@ -1,9 +1,12 @@
 import { Refusal } from '@danchu/domain';
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import type { Control, FieldValues } from 'react-hook-form';
+import { useKept } from '../../device/kept';
 import { useServices } from '../../integrations/services';
+import { useGo } from '../../shell/go';
 import { encodePhoto, type EncodedPhoto, type Picture } from './encodePhoto';
-import { pickPhotos, recoverPhotos, type PhotoSource } from './pickPhotos';
+import { pickPhotos, type PhotoSource } from './pickPhotos';
+import { PICKER_ORIGIN, useRecoveredPhotos } from './recoveredPhotos';
 import { isPending, localCopyOf, newPendingKey, uploadPhoto } from './uploads';
 import { useUnsavedUploads } from './useUnsavedUploads';
 
@@ -33,6 +36,8 @@ export function usePhotoList<Typed extends FieldValues>({
   max,
 }: Options<Typed>) {
   const { media } = useServices();
+  const go = useGo();
+  const [, setPickerOrigin] = useKept(PICKER_ORIGIN);
   const unsaved = useUnsavedUploads(control);
   const [uploads, setUploads] = useState<Record<string, ListedPhoto>>({});
   const [problem, setProblem] = useState<Problem | null>(null);
@@ -95,8 +100,9 @@ export function usePhotoList<Typed extends FieldValues>({
     const room = max === 1 ? 1 : max - latest.current.length;
     if (room <= 0) return setProblem(new Refusal('too_many_photos', { max }));
     setProblem(null);
+    setPickerOrigin(go.getPath());
     try {
-      const picked = await pickPhotos(source, { room, max });
+      const picked = await pickPhotos(source, { room, max }).finally(() => setPickerOrigin(null));
       if (picked === 'denied') setProblem(`${source}Denied`);
       else await add(picked);
     } catch {
@@ -104,8 +110,7 @@ export function usePhotoList<Typed extends FieldValues>({
     }
   }
 
-  const addRecovered = useEffectEvent(add);
-  useEffect(() => void recoverPhotos().then((pictures) => addRecovered(pictures)), []);
+  useRecoveredPhotos(add);
 
   return {
     photos: keys.map((key): ListedPhoto => uploads[key] ?? { key, file: localCopyOf(key) }),

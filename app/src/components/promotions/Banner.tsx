@@ -1,10 +1,10 @@
 import type { Promotion } from '@danchu/domain';
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radius, space, useIsWide } from '../../theme';
 import { BrassButton } from '../Logo';
 import { Photo } from '../Photo';
-import { Text } from '../Text';
+import { Text, useTextScale } from '../Text';
 import { useBenefitText } from './useBenefitText';
 
 export const BANNER_RATIO = 2;
@@ -12,7 +12,7 @@ const WORDS_HEIGHT = 156;
 
 /** A banner's shape. It grows past its ratio where the words would not fit. */
 export function useBannerFrame() {
-  const minHeight = WORDS_HEIGHT * useWindowDimensions().fontScale;
+  const minHeight = WORDS_HEIGHT * useTextScale();
   return [styles.frame, { minHeight }];
 }
 

@@ -1,7 +1,7 @@
 import type { PostalAddress, Purchase } from '@danchu/domain';
-import { createURL } from 'expo-linking';
 import { useEffect, useEffectEvent } from 'react';
 import { call, useAction, useHasPassed, useOnline } from '../../api';
+import { createAppUrl } from '../../integrations/appUrl';
 import { visitPayPage } from '../../integrations/payPage';
 
 /** Takes the buyer to the gateway and back. The outcome comes through the live order, never from the return. */
@@ -12,7 +12,7 @@ export function usePayment({ id: orderId, paymentId, holdEndsAt }: Purchase) {
   const check = useAction(() => call('orders', 'checkPayment', { orderId }));
 
   const pay = useAction(async (address: PostalAddress, couponId: string | null) => {
-    const returnUrl = createURL(`checkout/${orderId}`);
+    const returnUrl = createAppUrl(`checkout/${orderId}`);
     const { payUrl } = await call('orders', 'pay', { orderId, address, couponId, returnUrl });
     if (!payUrl) return;
     await visitPayPage(payUrl, returnUrl);

@@ -13,7 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { SellerName } from '../../components/sellers/SellerName';
-import { Text } from '../../components/Text';
+import { Text, useTextScale } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { SuspensionNotice } from '../../components/trust/SuspensionNotice';
 import { useText } from '../../i18n';
@@ -37,9 +37,13 @@ const BY_ROLE = {
   admin: ['Admin', ClipboardList],
 } as const;
 
+/** Above this text scale, a label no longer fits a quarter of a phone's width. */
+const MAX_FOUR_COLUMN_TEXT_SCALE = 1.2;
+
 export function ProfileShortcuts({ user }: { user: User }) {
   const t = useText(myText);
   const go = useGo();
+  const width = useTextScale() > MAX_FOUR_COLUMN_TEXT_SCALE ? '50%' : '25%';
   return (
     <>
       <Touchable onPress={() => go.to('Wardrobe', { userId: user.id })} style={styles.profile}>
@@ -54,7 +58,7 @@ export function ProfileShortcuts({ user }: { user: User }) {
       <SuspensionNotice />
       <Card style={styles.shortcuts}>
         {[...FOR_EVERYONE, BY_ROLE[user.role]].map(([route, Icon]) => (
-          <Touchable key={route} onPress={() => go.to(route)} style={styles.shortcut}>
+          <Touchable key={route} onPress={() => go.to(route)} style={[styles.shortcut, { width }]}>
             <Icon size={size.icon} strokeWidth={1.8} color={colors.text} />
             <Text variant="caption" tone="soft" center>
               {t(route)}
@@ -77,7 +81,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   shortcut: {
-    width: '25%',
     alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: 2,

@@ -1,7 +1,6 @@
 import { Image } from 'expo-image';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useAction, useOnline } from '../../api';
-import { signInWithProvider } from '../../api/auth';
+import { useOnline } from '../../api';
 import { ErrorMessage } from '../../components/ErrorMessage';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -10,7 +9,7 @@ import { signInText } from '../../i18n/text/signIn';
 import { useServices } from '../../integrations/services';
 import type { ProviderName, ProviderSettings } from '../../integrations/settings';
 import { colors, radius, size, space } from '../../theme';
-import { askProvider } from './askProvider';
+import { useProviderSignIn } from './useProviderSignIn';
 
 const MARKS: Record<ProviderName, number> = {
   google: require('../../../assets/google.svg'),
@@ -20,10 +19,7 @@ const MARKS: Record<ProviderName, number> = {
 function ProviderButton({ name, settings }: { name: ProviderName; settings: ProviderSettings }) {
   const t = useText(signInText);
   const isOnline = useOnline();
-  const signIn = useAction(async () => {
-    const proof = await askProvider(name, settings);
-    if (proof) await signInWithProvider(name, proof);
-  });
+  const signIn = useProviderSignIn(name, settings);
   return (
     <>
       <Touchable

@@ -8,7 +8,13 @@ import { wardrobeText } from '../../i18n/text/wardrobe';
 import { radius, space, useIsWide } from '../../theme';
 import type { OnEdit } from './useEditor';
 
-export const COVER_SHAPE = { width: '100%', aspectRatio: 9 / 4, maxHeight: 280 } as const;
+// Without `minWidth`, Yoga narrows the cover to keep its ratio once it reaches `maxHeight`.
+export const COVER_SHAPE = {
+  width: '100%',
+  minWidth: '100%',
+  aspectRatio: 9 / 4,
+  maxHeight: 280,
+} as const;
 
 export function WardrobeCover({ coverKey, onEdit }: { coverKey: string | null; onEdit?: OnEdit }) {
   const t = useText(wardrobeText);

@@ -1,0 +1,77 @@
+import { act, render } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
+import { AppState, DeviceEventEmitter, Linking } from 'react-native';
+import { queryClient } from '../src/api';
+import '../src/components/toast/Toaster';
+import { handDeviceTo } from '../src/device/storage';
+import { useSession } from '../src/session';
+import { useOwnership } from '../src/session/owner';
+import { App } from '../src/shell/App';
+// The app imports this and the Toaster lazily. Here they compile before any test's timeout starts.
+import '../src/shell/deferredCode';
+import { createDocuments } from './documents';
+import { backend } from './fakeFirebase';
+import { settings as baseSettings } from './renderScreen';
+
+jest.mock('../src/api/sdk', () => jest.requireActual('./fakeFirebase'));
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { executionEnvironment: 'bare', expoConfig: jest.requireActual('../app.json').expo },
+}));
+jest.mock('expo-linking', () => {
+  const getUrl = jest.fn();
+  return { ...jest.requireActual('expo-linking'), getLinkingURL: getUrl, useLinkingURL: getUrl };
+});
+
+// The preset's mocks discard their listeners.
+for (const module of [AppState, Linking])
+  jest
+    .mocked(module.addEventListener)
+    .mockImplementation((name, listener) => DeviceEventEmitter.addListener(name, listener));
+
+const settings = {
+  ...baseSettings,
+  providers: { apple: { clientId: 'danchu', authorizationUrl: 'https://apple.example/authorize' } },
+};
+
+export const media = {
+  upload: jest.fn(async () => 'me/uploaded'),
+  urlFor: (key: string) => `https://media.example/${key}`,
+  remove: async () => undefined,
+};
+
+/** Each round renders the reads that the previous round started. Requires fake timers. */
+const UPDATE_ROUNDS = 6;
+
+export async function flushUpdates() {
+  for (let round = 0; round < UPDATE_ROUNDS; round += 1)
+    await act(() => jest.advanceTimersByTimeAsync(20));
+}
+
+/** Erases the device's storage, and signs `role` in. With null the user is a guest. */
+export async function resetDevice(role: string | null) {
+  const uid = role && 'me';
+  await handDeviceTo('previous-owner');
+  await handDeviceTo(uid);
+  backend.setState({ uid, documents: createDocuments(role ?? 'member') });
+}
+
+/** A cold start of the whole app, by a deep link if `url` is given. The device's storage is kept. */
+export async function launchApp(url: string | null = null) {
+  queryClient.clear();
+  useSession.setState(useSession.getInitialState(), true);
+  useOwnership.setState(useOwnership.getInitialState());
+  jest.mocked(getLinkingURL).mockReturnValue(url);
+  const view = render(<App settings={settings} media={media} />);
+  await flushUpdates();
+  return view;
+}
+
+async function emitNativeEvent(name: string, payload: unknown) {
+  act(() => DeviceEventEmitter.emit(name, payload));
+  await flushUpdates();
+}
+
+export const receiveLink = (url: string) => emitNativeEvent('url', { url });
+export const returnToForeground = () => emitNativeEvent('change', 'active');
