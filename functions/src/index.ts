@@ -10,7 +10,8 @@ import { readSettings } from './core/settings';
 import { systemClock } from './integrations/clock';
 import { smtpMailer } from './integrations/smtpMailer';
 
-setGlobalOptions({ secrets: [defineSecret('SMTP_URL')] });
+// The default 256 MiB leaves little room for concurrent calls: each code hash takes 16 MiB.
+setGlobalOptions({ memory: '512MiB', secrets: [defineSecret('SMTP_URL')] });
 
 // Wrong settings stop an instance as it starts, which fails the deployment. The Firebase CLI also
 // loads this file, with no target and no settings, only to list the functions.

@@ -15,9 +15,14 @@ import { contract, REGION } from '@danchu/domain';
 import { expect, test } from '@playwright/test';
 import { BUILT_FUNCTIONS, EXPORTED_APP } from './release';
 
-const DEV_TRACES = /danchu\.test|\/logins\/|standIn|Test logins/gi;
+const DEV_TRACES = /danchu\.test|\/logins\/|[sS]tandIn|Test logins/g;
 
 const read = (...path: string[]) => readFileSync(join(...path), 'utf8');
+
+test('the pattern for dev code matches both dev entries', () => {
+  expect(read(ROOT, 'dev/src/app/DevApp.tsx').match(DEV_TRACES)).not.toBeNull();
+  expect(read(ROOT, 'dev/src/functions/services.ts').match(DEV_TRACES)).not.toBeNull();
+});
 
 for (const platform of ['ios', 'android', 'web']) {
   test(`the ${platform} bundle holds no stand-in or test login`, () => {
@@ -34,8 +39,29 @@ for (const platform of ['ios', 'android', 'web']) {
   });
 }
 
+test('the web entry scripts hold none of the packages that load on demand', () => {
+  const entryScripts = read(EXPORTED_APP, 'index.html').match(/_expo\/[^"]+\.js/g)!;
+  const sources = entryScripts.flatMap((script): string[] => JSON.parse(read(EXPORTED_APP, `${script}.map`)).sources);
+  const onDemandPackages = /node_modules\/(@firebase|react-hook-form|react-native-reanimated)\//;
+
+  expect(sources).toContainEqual(expect.stringContaining('node_modules/react-dom/'));
+  expect(sources.filter((source) => onDemandPackages.test(source))).toEqual([]);
+});
+
 test('the built functions hold no stand-in or test login', () => {
   expect(read(BUILT_FUNCTIONS, 'index.js').match(DEV_TRACES)).toBeNull();
+});
+
+test('the built functions lock each dependency to the workspace’s version', () => {
+  const listLockedVersions = (directory: string) =>
+    Object.entries(JSON.parse(read(directory, 'package-lock.json')).packages)
+      .filter(([path]) => path !== '')
+      .map(([path, { version }]) => `${path}@${version}`);
+
+  const deployedVersions = listLockedVersions(BUILT_FUNCTIONS);
+  expect(deployedVersions).toContainEqual(expect.stringContaining('/firebase-admin@'));
+  expect(deployedVersions).not.toContainEqual(expect.stringContaining('@danchu/'));
+  expect(listLockedVersions(ROOT)).toEqual(expect.arrayContaining(deployedVersions));
 });
 
 test.describe('outside the workspace, with only the packages that they declare', () => {

@@ -1,44 +1,15 @@
-import { cp, writeFile } from 'node:fs/promises';
-import type { Server } from 'node:http';
-import { join } from 'node:path';
-import { urlOf } from '@danchu/dev/src/addresses';
 import { functionUrl } from '@danchu/dev/src/place';
 import { postJson } from '@danchu/dev/src/request';
-import { startEmulators } from '@danchu/dev/src/runner/emulators';
-import { serveWebBuild } from '@danchu/dev/src/runner/expo';
-import { workFolderOf } from '@danchu/dev/src/runner/folders';
-import { pointAtEmulators } from '@danchu/dev/src/runner/loopback';
-import { scratchPlace } from '@danchu/dev/src/runner/places';
-import { Processes } from '@danchu/dev/src/runner/processes';
 import { Inbox } from '@danchu/dev/src/standIns/inbox';
 import { expect, test } from '../support/browser';
 import { getButton, getText } from '../support/locators';
 import { productPorts as ports } from '../support/ports';
 import { newBankAccount } from '../support/samples';
 import { chooseNickname, signInByCode } from '../support/signIn';
-import { BUILT_FUNCTIONS, EXPORTED_APP } from './release';
 
-const processes = new Processes();
 const smtp = new Inbox();
-let site: Server | undefined;
-
-test.beforeAll(async () => {
-  const folder = join(workFolderOf(ports), 'functions');
-  const settings = `WEB_URL=${urlOf(ports.app)}\nMAIL_FROM=no-reply@danchu.example`;
-  await cp(BUILT_FUNCTIONS, folder, { recursive: true });
-  await writeFile(join(folder, '.env'), settings);
-  // The emulator takes a secret from this file, and then leaves Secret Manager alone.
-  await writeFile(join(folder, '.secret.local'), `SMTP_URL=${await smtp.listen(ports.smtp)}`);
-
-  pointAtEmulators(ports);
-  site = await serveWebBuild(EXPORTED_APP, scratchPlace(ports.app));
-  await startEmulators(processes, { ports, withFunctions: true });
-});
-
-test.afterAll(async () => {
-  site?.close();
-  await Promise.all([processes.stopAll(), smtp.close()]);
-});
+test.beforeAll(() => smtp.listen(ports.smtp));
+test.afterAll(() => smtp.close());
 
 test('a code arrives by the SMTP server in the settings, and Sell says what it lacks', async ({
   open,

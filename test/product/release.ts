@@ -1,8 +1,11 @@
-import { mkdir } from 'node:fs/promises';
+import { cp, mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { API_KEY, LOOPBACK, PROJECT_ID, urlOf } from '@danchu/dev/src/addresses';
-import { expo } from '@danchu/dev/src/runner/expo';
-import { ROOT } from '@danchu/dev/src/runner/folders';
+import { startEmulators } from '@danchu/dev/src/runner/emulators';
+import { expo, serveWebBuild } from '@danchu/dev/src/runner/expo';
+import { ROOT, workFolderOf } from '@danchu/dev/src/runner/folders';
+import { pointAtEmulators } from '@danchu/dev/src/runner/loopback';
+import { scratchPlace } from '@danchu/dev/src/runner/places';
 import { Processes } from '@danchu/dev/src/runner/processes';
 import { productPorts as ports } from '../support/ports';
 
@@ -23,21 +26,40 @@ const appSettings = {
   EXPO_PUBLIC_FUNCTIONS_EMULATOR_PORT: String(ports.functions),
 };
 
-/** Builds the product's own entries: the functions, and the app for iOS, Android and the web. */
-export default async function buildRelease() {
+async function exportApp(processes: Processes) {
   // Metro caches modules with their settings filled in, so no real build may share this cache.
   const TMPDIR = join(ROOT, '.cache/metro-release');
   await mkdir(TMPDIR, { recursive: true });
-
-  const processes = new Processes();
   const flags = [
     '--platform=all',
     '--no-bytecode',
+    // Minifying is slow, and the browser tests already run on a minified export.
+    '--no-minify',
     '--source-maps',
     `--output-dir=${EXPORTED_APP}`,
   ];
-  await Promise.all([
-    processes.run(expo(join(ROOT, 'app'), ['export', ...flags], { ...appSettings, TMPDIR })),
-    processes.run({ name: 'The build', command: ['npm', 'run', 'build:functions'], cwd: ROOT }),
-  ]);
+  await processes.run(expo(join(ROOT, 'app'), ['export', ...flags], { ...appSettings, TMPDIR }));
+}
+
+async function startBuiltFunctions(processes: Processes) {
+  await processes.run({ name: 'The build', command: ['npm', 'run', 'build:functions'], cwd: ROOT });
+  const directory = join(workFolderOf(ports), 'functions');
+  const settings = `WEB_URL=${urlOf(ports.app)}\nMAIL_FROM=no-reply@danchu.example`;
+  await cp(BUILT_FUNCTIONS, directory, { recursive: true });
+  await writeFile(join(directory, '.env'), settings);
+  // The emulator reads secrets from this file instead of calling Secret Manager.
+  await writeFile(join(directory, '.secret.local'), `SMTP_URL=smtp://${LOOPBACK}:${ports.smtp}`);
+  await startEmulators(processes, { ports, withFunctions: true });
+}
+
+/** Builds and serves the product's own entries. Playwright calls the returned function at the end. */
+export default async function startRelease() {
+  pointAtEmulators(ports);
+  const processes = new Processes();
+  await Promise.all([exportApp(processes), startBuiltFunctions(processes)]);
+  const webServer = await serveWebBuild(EXPORTED_APP, scratchPlace(ports.app));
+  return async () => {
+    webServer.close();
+    await processes.stopAll();
+  };
 }
