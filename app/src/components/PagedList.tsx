@@ -30,6 +30,9 @@ export interface PagedListProps<T> extends Pick<
 
 const HALF_COLUMN_GAP = space.md / 2;
 
+/** FlashList's viewability timer throws if `data` has become undefined since it was set. */
+const NO_ROWS: never[] = [];
+
 const idOf = ({ id }: { id: string }) => id;
 
 /** Every long list: it recycles its cells, pages as it scrolls, and has the four states. */
@@ -60,7 +63,7 @@ export function PagedList<T extends { id: string }>({
     <RecycledList
       {...rest}
       {...refresh}
-      data={pages.data}
+      data={pages.data ?? NO_ROWS}
       keyExtractor={idOf}
       renderItem={renderCell}
       numColumns={columns}

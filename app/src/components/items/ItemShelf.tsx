@@ -1,4 +1,5 @@
 import type { Item } from '@danchu/domain';
+import { useDeferredValue } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { space, useIsWide } from '../../theme';
 import { ItemTile, type TileOptions } from './ItemTile';
@@ -7,6 +8,9 @@ import { TileBlock, useTileColumns } from './TileBlock';
 /** One row of tiles that runs off the gutter. A mouse cannot swipe, so a wide screen shows what fits. */
 export function ItemShelf({ items, ...options }: TileOptions & { items: Item[] }) {
   const columns = useTileColumns();
+  // The first render holds the tiles that fit the screen, and a background render adds the rest.
+  const isInitialRender = useDeferredValue(false, true);
+  const renderedItems = isInitialRender ? items.slice(0, columns + 1) : items;
   if (useIsWide()) {
     return (
       <TileBlock>
@@ -23,7 +27,7 @@ export function ItemShelf({ items, ...options }: TileOptions & { items: Item[] }
       style={styles.shelf}
       contentContainerStyle={styles.tiles}
     >
-      {items.map((item) => (
+      {renderedItems.map((item) => (
         <View key={item.id} style={styles.tile}>
           <ItemTile item={item} {...options} />
         </View>
