@@ -12,6 +12,7 @@ import { space } from '../../theme';
 import { EmptyTab, type Closure } from './EmptyTab';
 import { PinCorner } from './PinCorner';
 import { RailChips } from './RailChips';
+import { useMarkSeen } from './useMarkSeen';
 import { NO_FILTERS, useRail } from './useRail';
 import { WardrobeTabs, type Tab } from './WardrobeTabs';
 
@@ -53,6 +54,7 @@ export function WardrobeList({ owner, isMine, onPassName, children }: Props) {
   const rail = useRail(owner, showsReviews || closure ? null : tab, filters);
   const reviews = usePages(showsReviews ? reviewsOf(owner.id) : null, { live: true });
   const pieces: Pages<Item> = closure ? { ...rail.shown, status: 'ready', data: [] } : rail.shown;
+  useMarkSeen(owner.id, rail.whole.data);
 
   function showTab(chosen: Tab) {
     setTab(chosen);

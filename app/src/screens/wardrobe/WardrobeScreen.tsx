@@ -1,6 +1,5 @@
 import { paths } from '@danchu/domain';
-import { useEffect, useState } from 'react';
-import { markSeen } from '../../components/following/markSeen';
+import { useState } from 'react';
 import { WardrobeMarkets } from '../../components/markets/WardrobeMarkets';
 import { ReadView } from '../../components/ReadView';
 import { Screen } from '../../components/Screen';
@@ -10,8 +9,7 @@ import { ShareButton } from '../../components/sharing/ShareButton';
 import { ReportMenu } from '../../components/trust/ReportMenu';
 import { useText } from '../../i18n';
 import { wardrobeText } from '../../i18n/text/wardrobe';
-import { useMyId, useSession } from '../../session';
-import { useIsFocused } from '../../shell/screenContext';
+import { useMyId } from '../../session';
 import { Introduction, IntroductionSkeleton } from './Introduction';
 import { useEditor } from './useEditor';
 import { WardrobeList } from './WardrobeList';
@@ -23,7 +21,6 @@ export function WardrobeScreen({ userId }: { userId: string }) {
   const [isPastName, setIsPastName] = useState(false);
   const editor = useEditor();
   const title = read.data ? t('title', { name: read.data.nickname }) : undefined;
-  useMarkSeen(userId);
 
   return (
     <Screen
@@ -50,13 +47,4 @@ export function WardrobeScreen({ userId }: { userId: string }) {
       {isMine && editor.sheet}
     </Screen>
   );
-}
-
-function useMarkSeen(userId: string) {
-  const isFocused = useIsFocused();
-  const myId = useMyId();
-  useEffect(() => {
-    const isFollowed = useSession.getState().account?.followedIds.includes(userId);
-    if (isFocused && myId && isFollowed) markSeen([userId]);
-  }, [isFocused, myId, userId]);
 }
