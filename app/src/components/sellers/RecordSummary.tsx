@@ -15,6 +15,8 @@ import { StandingIcon } from './StandingIcon';
 interface Figure {
   label: string;
   value: string;
+  /** Label and value as one short phrase. */
+  inlineText: string;
 }
 
 /** Empty for a suspended seller, and for a new one, whose percentages would say little. */
@@ -25,12 +27,27 @@ function useFigures(record: SellerRecord): Figure[] {
   const reviews = reviewFigures(record);
   if (!shipping || record.suspended) return [];
 
+  const { completedSales } = record;
+  const { onTimePercent } = shipping;
   const figures = [
-    { label: t('sales'), value: format.count(record.completedSales) },
-    { label: t('onTime'), value: `${shipping.onTimePercent}%` },
+    {
+      label: t('sales'),
+      value: format.count(completedSales),
+      inlineText: t('salesInline', { count: completedSales }),
+    },
+    {
+      label: t('onTime'),
+      value: `${onTimePercent}%`,
+      inlineText: t('onTimeInline', { percent: onTimePercent }),
+    },
   ];
   if (reviews) {
-    figures.push({ label: t('reviews', { count: reviews.count }), value: `★ ${reviews.average}` });
+    const rating = `★\u00A0${reviews.average}`;
+    figures.push({
+      label: t('reviews', { count: reviews.count }),
+      value: rating,
+      inlineText: rating,
+    });
   }
   return figures;
 }
@@ -45,18 +62,6 @@ function FigureColumns({ figures }: { figures: Figure[] }) {
             {label}
           </Text>
         </View>
-      ))}
-    </View>
-  );
-}
-
-function InlineFigures({ figures }: { figures: Figure[] }) {
-  return (
-    <View style={styles.inline}>
-      {figures.map(({ label, value }) => (
-        <Text key={label} variant="caption" tone="muted">
-          {label} <Text variant="captionStrong">{value}</Text>
-        </Text>
       ))}
     </View>
   );
@@ -96,7 +101,11 @@ export function RecordSummary({ seller, compact }: { seller: User; compact?: boo
           body={line}
           trailing={<ChevronRight size={SIGNAL_ICON_SIZE} color={colors.strongLine} />}
         >
-          {hasFigures && compact && <InlineFigures figures={figures} />}
+          {hasFigures && compact && (
+            <Text variant="caption" tone="soft">
+              {figures.map(({ inlineText }) => inlineText).join(' · ')}
+            </Text>
+          )}
         </Signal>
         {hasFigures && !compact && <FigureColumns figures={figures} />}
       </Touchable>
@@ -108,5 +117,4 @@ export function RecordSummary({ seller, compact }: { seller: User; compact?: boo
 const styles = StyleSheet.create({
   summary: { justifyContent: 'center', gap: space.md, minHeight: size.touch },
   columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl, rowGap: space.sm },
-  inline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

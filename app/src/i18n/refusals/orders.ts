@@ -28,7 +28,8 @@ export const orderRefusals: Phrases<OrderRefusal> = {
     own_item: 'You can’t buy your own item.',
     market_not_open: 'This flea market hasn’t opened yet.',
     price_changed: 'The price changed. It is now %{priceWon}, with %{shippingFeeWon} shipping.',
-    too_many_holds: 'You can hold up to %{max} unpaid items. Pay for one or let one go first.',
+    too_many_holds:
+      'You can hold up to %{max} unpaid items. Pay for one or cancel its reservation first.',
     buying_paused: 'Buying is paused after several unpaid holds. Try again in %{minutes} min.',
     hold_ended: 'The time to pay ran out, so the item is no longer held for you.',
     coupon_unusable: 'This coupon has been used or has expired.',

@@ -29,7 +29,7 @@ export const marketCardText = defineText({
     markets: 'Flea markets',
     marketsCaption: 'When influencers open their wardrobes',
     more: 'Show more',
-    pieces: { one: '1 piece', other: '%{count} pieces' },
+    pieces: { one: '1\u00A0piece', other: '%{count}\u00A0pieces' },
     opensIn: 'Opens in',
     'phase.draft': 'Draft market',
     'phase.called_off': 'Called off',

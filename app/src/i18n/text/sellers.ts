@@ -42,7 +42,9 @@ export const sellerText = defineText({
       one: '구매자 1명에게 판매했어요.',
       other: '서로 다른 구매자 %{count}명에게 판매했어요.',
     },
+    salesInline: '거래 %{count}건',
     onTime: '기한 내 발송',
+    onTimeInline: '기한 내 발송 %{percent}%',
     onTimeBody:
       '결제 후 3일(휴일이 끼면 2영업일) 안에 보낸 비율이에요. 보내지 않은 주문도 반영해요.',
     usualTime: '보통 발송까지',
@@ -93,7 +95,9 @@ export const sellerText = defineText({
       one: 'Confirmed orders, from 1 buyer.',
       other: 'Confirmed orders, from %{count} different buyers.',
     },
+    salesInline: '%{count} sales',
     onTime: 'Shipped on time',
+    onTimeInline: '%{percent}% shipped on time',
     onTimeBody:
       'Within 3 days of payment, or 2 business days if longer. Unshipped orders count too.',
     usualTime: 'Usually ships',

@@ -14,8 +14,8 @@ interface Props {
   onOpen: (key: string) => void;
 }
 
-/** A little shorter than a tile, so that the title and price show under it on a phone. */
-const RATIO = 4 / 5;
+/** A little shorter than a tile, so that the title, price and size show under it on a phone. */
+const RATIO = 5 / 6;
 
 export function Gallery({ item, captionOf, onOpen }: Props) {
   const t = useText(commonText);
