@@ -61,25 +61,25 @@ const leads = {
   jun: {
     nickname: '준아카이브',
     name: '문준영',
-    portrait: 2,
+    portrait: 3,
     bio: '90년대 디자이너 옷을 모으고 그 이야기를 영상으로 만듭니다.',
   },
   nari: {
     nickname: '나리의파리',
     name: '배나리',
-    portrait: 3,
+    portrait: 2,
     bio: '파리와 서울을 오가며 살아요. 현지에서 산 가격 그대로 올립니다.',
   },
   euljiro: {
     nickname: '을지로빈티지',
     name: '고상현',
-    portrait: 6,
+    portrait: 7,
     bio: '직접 고르고 세탁한 미국, 유럽 빈티지. 흠은 숨기지 않습니다.',
   },
   cheongdam: {
     nickname: '청담옷방',
     name: '유혜원',
-    portrait: 7,
+    portrait: 6,
     bio: '직접 사서 쓰던 것만 올려요.',
   },
   needle: {

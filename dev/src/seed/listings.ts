@@ -24,6 +24,7 @@ const LIKE_COUNTS = {
   'bottega-cassette': 1,
 };
 const BUYER_LIKES = ['levis-trucker', 'polene-bag', 'hand-muffler', 'toteme-coat'];
+const MINJI_PINNED_ITEM_IDS = ['margesherwood-bag', 'sinoon-dress'];
 
 export function scriptListings(script: Script) {
   for (const [sellerId, pieces] of WARDROBES) {
@@ -32,6 +33,11 @@ export function scriptListings(script: Script) {
       script.at(daysAgo, sellerId, () => publish(script.stage, sellerId, piece));
       scriptSale(script, sellerId, piece);
     });
+  }
+  for (const itemId of MINJI_PINNED_ITEM_IDS) {
+    script.at(0.02, 'minji', () =>
+      script.stage.callAs('minji')('wardrobes', 'pin', { itemId, pinned: true }),
+    );
   }
 }
 

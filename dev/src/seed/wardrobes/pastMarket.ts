@@ -49,6 +49,18 @@ export const PAST_MARKET_PIECES: DemoPiece[] = [
     },
   },
   {
+    id: 'letter-cardigan',
+    title: '레터프롬문 케이블 가디건 민트',
+    facts: ['designer', 'Letter from Moon', 'FREE', 'good', 32_000],
+    look: ['cardigan', 'cable', '#b5d2c0'],
+    sale: {
+      buyer: 'bomi',
+      daysAgo: 9,
+      state: 'confirmed',
+      review: [5, '실측이 정확해서 딱 맞아요. 포장도 꼼꼼했어요.'],
+    },
+  },
+  {
     id: 'emis-cap',
     title: '이미스 코듀로이 볼캡 핑크',
     facts: ['designer', 'Emis', 'FREE', 'good', 15_000],
