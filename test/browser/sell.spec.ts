@@ -116,7 +116,7 @@ test('a seller edits a listing, is asked before losing a change, and deletes it'
   await getField(page, 'Title').fill('An edit that deleting need not ask about');
   await page.getByRole('button', { name: 'Delete item' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Delete item' }).click();
-  await expect(page.getByText('Nothing on sale')).toBeVisible();
+  await expect(page.getByText('Nothing for sale')).toBeVisible();
 });
 
 test('with an order, only the description can change', async ({ shop, open }) => {

@@ -26,6 +26,9 @@ export const MAX_BAR_TEXT_SCALE = 1.4;
 /** The factor by which body text is enlarged. */
 export const useTextScale = (): number => Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
 
+/** True when side-by-side columns of text no longer fit a phone's width. */
+export const useHasLargeText = (): boolean => useTextScale() > 1.2;
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: TextTone;

@@ -11,7 +11,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView } from 'react-native';
+import { Dimensions, Keyboard, KeyboardAvoidingView, Pressable, ScrollView } from 'react-native';
 import { pressAndroidBack } from '../../test-support/androidBack';
 import { client } from '../../test-support/fakeFirebase';
 import { findNativeTreeProblems } from '../../test-support/nativeTree';
@@ -81,7 +81,10 @@ describe('a cold start by deep link', () => {
     day: '2026-05-22',
   };
 
-  test.each(ROUTE_NAMES)('renders %s as a valid native tree', async (name) => {
+  // The screens under /admin/ are used at a desk, where the browser tests cover them.
+  const phoneRoutes = ROUTE_NAMES.filter((name) => !routes[name].path.startsWith('admin/'));
+
+  test.each(phoneRoutes)('renders %s as a valid native tree', async (name) => {
     const params = name === 'Checkout' ? { ...PARAMS, orderId: 'unpaid' } : PARAMS;
     const path = routes[name].path.replace(/:(\w+)/g, (_match, param) => params[param]!);
     await resetDevice(name === 'SignIn' ? null : ROLES[routes[name].access]);
@@ -113,12 +116,31 @@ describe('navigation', () => {
     expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
   });
 
+  test('Android’s Back asks before it discards a typed address', async () => {
+    await launchApp('danchu://settings/addresses');
+    await pressButton(/^Add/);
+    fireEvent.changeText(screen.getByLabelText('Postcode'), '04524');
+    await flushUpdates();
+    await pressAndroidBack();
+    await pressButton('Keep editing');
+    expect(screen.getByLabelText('Postcode')).toHaveDisplayValue('04524');
+  });
+
   test('leaving a screen dismisses the keyboard', async () => {
     const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
     await launchApp('danchu://search');
     await pressButton(/Trench coat/);
     expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
+});
+
+test.each([
+  [1, '25%'],
+  [2, '50%'],
+])('at font scale %d, a shortcut on My is %s wide', async (fontScale, width) => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+  await launchApp('danchu://my');
+  expect(screen.getByRole('button', { name: 'Addresses' })).toHaveStyle({ width });
 });
 
 describe('payment', () => {

@@ -7,6 +7,7 @@ import { addressText } from '../../i18n/text/addresses';
 import { useMember } from '../../session';
 import { Button } from '../Button';
 import { ErrorMessage } from '../ErrorMessage';
+import { SheetBackGuard } from '../forms/LeaveGuard';
 import { SwitchField } from '../forms/SwitchField';
 import { TextField } from '../forms/TextField';
 import { useSchemaForm } from '../forms/useSchemaForm';
@@ -89,6 +90,7 @@ export function AddressSheet({ book, address, onSaved, onClose }: Props) {
       {!original.isDefault && (
         <SwitchField control={control} name="isDefault" label={t('makeDefault')} checkbox />
       )}
+      <SheetBackGuard isDirty={form.isDirty} onLeave={onClose} />
     </Sheet>
   );
 }

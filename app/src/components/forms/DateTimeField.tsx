@@ -7,7 +7,6 @@ import { commonText, useFormat, useText } from '../../i18n';
 import { formText } from '../../i18n/text/forms';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
-import { Text } from '../Text';
 import { Calendar } from './Calendar';
 import { Field, type Labelled } from './Field';
 import { Input } from './Input';
@@ -84,11 +83,7 @@ function DateTimeSheet({ title, start, onChoose, onClose }: SheetProps) {
         <>
           <Field
             label={t('time')}
-            aside={
-              <Text variant="caption" tone="muted">
-                {t('timeHint')}
-              </Text>
-            }
+            hint={t('timeHint')}
             error={invalid ? t('invalidTime') : undefined}
           >
             <Input

@@ -56,7 +56,9 @@ export const ItemTile = memo(function ItemTile({
         <Text variant="caption" tone="soft" numberOfLines={1}>
           {item.title}
         </Text>
-        <Text variant="strong">{format.won(item.price)}</Text>
+        <Text variant="strong" numberOfLines={1} adjustsFontSizeToFit>
+          {format.won(item.price)}
+        </Text>
         {!hideSeller && <SellerName sellerId={item.sellerId} variant="caption" tone="muted" />}
       </Touchable>
       {renderAction?.(item)}

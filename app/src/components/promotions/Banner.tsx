@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, space, useIsWide } from '../../theme';
 import { BrassButton } from '../Logo';
 import { Photo } from '../Photo';
-import { Text, useTextScale } from '../Text';
+import { Text, useHasLargeText, useTextScale } from '../Text';
 import { useBenefitText } from './useBenefitText';
 
 export const BANNER_RATIO = 2;
@@ -20,6 +20,7 @@ export function useBannerFrame() {
 export function Banner({ promotion }: { promotion: Promotion }) {
   const { headline, until } = useBenefitText()(promotion);
   const isWide = useIsWide();
+  const hasLargeText = useHasLargeText();
 
   return (
     <Photo mediaKey={promotion.bannerKey} rounded={0} style={styles.picture}>
@@ -29,13 +30,13 @@ export function Banner({ promotion }: { promotion: Promotion }) {
         </View>
       )}
       <LinearGradient
-        colors={[colors.text, colors.scrim, colors.scrimClear]}
+        colors={[colors.text, colors.scrim, hasLargeText ? colors.scrim : colors.scrimClear]}
         locations={[0.1, 0.48, 0.82]}
         start={{ x: 0, y: 0 }}
         end={{ x: 1, y: 0 }}
         style={StyleSheet.absoluteFill}
       />
-      <View style={[styles.words, isWide && styles.wideWords]}>
+      <View style={[styles.words, isWide && styles.wideWords, hasLargeText && styles.fullWidth]}>
         <Text variant={isWide ? 'body' : 'caption'} tone="inverse" numberOfLines={2}>
           {promotion.title}
         </Text>
@@ -62,5 +63,6 @@ const styles = StyleSheet.create({
   emblem: { position: 'absolute', right: '10%' },
   words: { width: '47%', minWidth: 160, gap: space.xs, paddingLeft: space.gutter },
   wideWords: { paddingLeft: space.xxl },
+  fullWidth: { width: '100%', paddingRight: space.gutter },
   until: { marginTop: space.xs },
 });

@@ -54,7 +54,7 @@ function SmallTile({ piece, isNew }: { piece: Item; isNew: boolean }) {
       <Text variant="caption" tone="soft" numberOfLines={1}>
         {piece.brand}
       </Text>
-      <Text variant="captionStrong" numberOfLines={1}>
+      <Text variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit>
         {format.won(piece.price)}
       </Text>
     </Touchable>

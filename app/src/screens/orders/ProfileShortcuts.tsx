@@ -13,7 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { SellerName } from '../../components/sellers/SellerName';
-import { Text, useTextScale } from '../../components/Text';
+import { Text, useHasLargeText } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { SuspensionNotice } from '../../components/trust/SuspensionNotice';
 import { useText } from '../../i18n';
@@ -37,13 +37,10 @@ const BY_ROLE = {
   admin: ['Admin', ClipboardList],
 } as const;
 
-/** Above this text scale, a label no longer fits a quarter of a phone's width. */
-const MAX_FOUR_COLUMN_TEXT_SCALE = 1.2;
-
 export function ProfileShortcuts({ user }: { user: User }) {
   const t = useText(myText);
   const go = useGo();
-  const width = useTextScale() > MAX_FOUR_COLUMN_TEXT_SCALE ? '50%' : '25%';
+  const width = useHasLargeText() ? '50%' : '25%';
   return (
     <>
       <Touchable onPress={() => go.to('Wardrobe', { userId: user.id })} style={styles.profile}>
