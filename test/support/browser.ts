@@ -4,6 +4,7 @@ import type { Locale } from '@danchu/domain';
 import { test as base, expect as baseExpect, type Page } from '@playwright/test';
 import { findSeriousViolations } from './accessibility';
 import { ConsoleMonitor } from './consoleMonitor';
+import { ListenTargetTracker } from './listenTargets';
 import { PagePool } from './pagePool';
 import { createSessionEntry } from './sessions';
 import { StackShop } from './stackShop';
@@ -64,12 +65,17 @@ export const test = base.extend<Fixtures, { stack: StackShop; pagePool: PagePool
     provide((pattern) => consoleMonitor.allowPattern(pattern)),
 
   open: async ({ pagePool, stack, consoleMonitor, viewport }, provide) => {
-    const openedPages: { page: Page; locale: Locale; newContext: boolean }[] = [];
+    const teardowns: (() => Promise<void>)[] = [];
 
     await provide(async (path, options = {}) => {
       const { as, push, locale = 'en', width = viewport!.width, newContext = false } = options;
       const page = await (newContext ? pagePool.createPage(locale) : pagePool.acquirePage(locale));
-      openedPages.push({ page, locale, newContext });
+      const listenTargets = new ListenTargetTracker(page);
+      teardowns.push(async () => {
+        consoleMonitor.detach(page.context());
+        await (newContext ? page.context().close() : pagePool.releasePage(page, locale));
+        await listenTargets.removeTargets();
+      });
 
       const storageEntries = [];
       if (as) storageEntries.push(await createSessionEntry(stack.ports, as.id));
@@ -84,10 +90,7 @@ export const test = base.extend<Fixtures, { stack: StackShop; pagePool: PagePool
       return page;
     });
 
-    for (const { page, locale, newContext } of openedPages) {
-      consoleMonitor.detach(page.context());
-      await (newContext ? page.context().close() : pagePool.releasePage(page, locale));
-    }
+    for (const teardown of teardowns) await teardown();
   },
 });
 
