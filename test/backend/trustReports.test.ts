@@ -163,3 +163,13 @@ test('blocking a seller ends the follow, and can be undone', async () => {
   await member.call('wardrobes', 'unblock', { sellerId });
   expect((await shop.get('accounts', member.id)).blockedIds).toEqual([]);
 });
+
+test('a counterfeit dispute that the seller refunds opens a report case', async () => {
+  const { orderId, item, buyer, seller } = await shop.order('shipped');
+  await buyer.call('orders', 'dispute', { orderId, reason: 'counterfeit', note: '각인이 달라요.' });
+  await seller.call('orders', 'acceptRefund', { orderId });
+
+  expect(await shop.all('reportCases', { subjectId: item.id })).toMatchObject([
+    { state: 'open', orderId, reasons: ['counterfeit'] },
+  ]);
+});

@@ -20,6 +20,7 @@ import type { Tx } from '../../core/transaction';
 import { startRefund } from '../payments/refund';
 import { holdPayout, schedulePayout } from '../payouts/schedule';
 import { recordOrderChange } from '../trust/record';
+import { fileCounterfeitReport } from '../trust/reports';
 import { returnCoupon, spendCoupon } from './coupons';
 import { endHold } from './holds';
 import { freeItem, hideRefundedItem, markItemSold } from './itemState';
@@ -87,6 +88,16 @@ async function applyEffects(tx: Tx, from: Order['state'], order: Purchase, happe
   }
 }
 
+async function closeDispute(tx: Tx, order: Purchase, ruling: Ruling, closedAt: Date) {
+  const state = order.state === 'refunded' ? 'refunded' : 'released';
+  tx.update('disputes', order.id, { state, ruling, closedAt });
+  if (ruling.by !== 'seller') return;
+
+  // Otherwise a seller could avoid the operator's review by refunding each counterfeit claim.
+  const dispute = await tx.get('disputes', order.id);
+  if (dispute.reason === 'counterfeit') await fileCounterfeitReport(tx, order, dispute);
+}
+
 /** The one way that an order moves: it checks the table, then writes the event with all that follows from it. */
 export async function applyEvent(
   tx: Tx,
@@ -113,14 +124,10 @@ export async function applyEvent(
   tx.set('orders', next.id, next);
 
   if (to && next.kind === 'purchase') await applyEffects(tx, order.state, next, happenedAt);
-  if (to && order.state === 'disputed') {
-    const isRefund = to === 'refunded';
-    const standing = isRefund ? order.itemReturn?.ruling : undefined;
-    tx.update('disputes', order.id, {
-      state: isRefund ? 'refunded' : 'released',
-      ruling: ruling ?? standing ?? { by, reason: '', upheld: null },
-      closedAt: happenedAt,
-    });
+  if (to && next.kind === 'purchase' && order.state === 'disputed') {
+    const returnRuling = to === 'refunded' ? order.itemReturn?.ruling : undefined;
+    const finalRuling = ruling ?? returnRuling ?? { by, reason: '', upheld: null };
+    await closeDispute(tx, next, finalRuling, happenedAt);
   }
   await recordOrderChange(tx, order, next);
   tellParties(tx, next, event, by);

@@ -5,6 +5,7 @@ import {
   idOf,
   Refusal,
   type Listing,
+  type Purchase,
   type Report,
   type ReportCase,
   type ReportSubject,
@@ -88,6 +89,32 @@ export const report: Handler<'wardrobes', 'report'> = (
     await file(tx, { ...facts, subject, subjectId }, said, earlier);
   });
 
+/** Files the buyer's counterfeit report on `order`, with the listing as it was bought. */
+export function fileCounterfeitReport(
+  tx: Tx,
+  order: Purchase,
+  { note, photoKeys }: Pick<Report, 'note' | 'photoKeys'>,
+) {
+  const { id: orderId, itemId, sellerId, buyerId, listing } = order;
+  return file(
+    tx,
+    {
+      ...factsOfListing(sellerId, listing),
+      subject: 'item',
+      subjectId: itemId,
+      partyIds: [sellerId, buyerId],
+    },
+    {
+      id: fakeReportId(order),
+      orderId,
+      reporterId: buyerId,
+      reason: 'counterfeit',
+      note,
+      photoKeys,
+    },
+  );
+}
+
 /** The money has left escrow by now, so this only puts the seller before the operator. */
 export const reportFake: Handler<'wardrobes', 'reportFake'> = (ctx, buyer, evidence) =>
   transact(ctx, async (tx) => {
@@ -100,15 +127,5 @@ export const reportFake: Handler<'wardrobes', 'reportFake'> = (ctx, buyer, evide
       throw new Refusal('fake_report_too_late', { days: FAKE_REPORT_DAYS });
     }
 
-    const asBought = factsOfListing(order.sellerId, order.listing);
-    await file(
-      tx,
-      {
-        ...asBought,
-        subject: 'item',
-        subjectId: order.itemId,
-        partyIds: [order.sellerId, buyer.id],
-      },
-      { ...evidence, id, reporterId: buyer.id, reason: 'counterfeit' },
-    );
+    await fileCounterfeitReport(tx, order, evidence);
   });
