@@ -4,7 +4,7 @@ interface Inbox {
   mailsTo(reader: { email: string }): Promise<{ text: string }[]>;
 }
 
-export const codeIn = (mail: { text: string }) => /\b\d{6}\b/.exec(mail.text)![0];
+const codeIn = (mail: { text: string }) => /\b\d{6}\b/.exec(mail.text)![0];
 
 /** From the Sign-in screen to the code field. Resolves with the code that was mailed. */
 export async function askForCode(page: Page, inbox: Inbox, email: string) {

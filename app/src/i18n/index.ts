@@ -1,4 +1,4 @@
-export { defineText, useText, type Translate } from './catalogue';
+export { useText, type Translate } from './catalogue';
 export { errorText, useErrorText } from './errors';
 export { useFormat, type Formats } from './formats';
 export { currentLocale, setLocale, useLocale, useLocaleLoaded } from './locale';

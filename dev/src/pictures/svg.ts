@@ -1,5 +1,5 @@
 /** Every picture is drawn on a sheet 800 high, with x = 0 down its middle. */
-export const SHEET_HEIGHT = 800;
+const SHEET_HEIGHT = 800;
 
 export const INK = '#2A1D14';
 export const CREAM = '#F7F0E2';

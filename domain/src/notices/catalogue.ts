@@ -20,7 +20,6 @@ const declared = {
 
 export type NoticeType = keyof typeof declared;
 type Payloads = { [T in NoticeType]: (typeof declared)[T] extends Notice<infer P> ? P : never };
-export type NoticePayload<T extends NoticeType> = Payloads[T];
 
 const notices: { [T in NoticeType]: Notice<Payloads[T]> } = declared;
 

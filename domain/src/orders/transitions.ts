@@ -153,7 +153,7 @@ export const TRANSITIONS: Record<OrderEvent, Transition> = {
   },
 };
 
-export const ORDER_EVENTS = Object.keys(TRANSITIONS) as OrderEvent[];
+const ORDER_EVENTS = Object.keys(TRANSITIONS) as OrderEvent[];
 
 function applies(event: OrderEvent, order: Order, now: Date): boolean {
   const { from, when } = TRANSITIONS[event];

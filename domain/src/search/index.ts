@@ -1,6 +1,6 @@
 export { brandKeyOf, suggestBrands, type Brand } from './brands';
 export * from './calls';
 export * from './fold';
-export { gramsOf, hasEveryWord, SEARCH_VERSION } from './keys';
+export { hasEveryWord, SEARCH_VERSION } from './keys';
 export * from './plan';
 export * from './sizes';

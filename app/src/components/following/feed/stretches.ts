@@ -20,7 +20,7 @@ export const newestFirst = (a: Position, b: Position): number =>
 export const isAtOrAbove = (piece: Position, edge: Position): boolean =>
   newestFirst(piece, edge) <= 0;
 
-export const positionOf = ({ listedAt, id }: Position): Position => ({ listedAt, id });
+const positionOf = ({ listedAt, id }: Position): Position => ({ listedAt, id });
 
 const topFirst = ({ after: a }: Stretch, { after: b }: Stretch): number =>
   a && b ? newestFirst(a, b) : Number(a !== null) - Number(b !== null);
