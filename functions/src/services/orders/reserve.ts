@@ -12,9 +12,9 @@ import type { Handler } from '../../core/dispatch';
 import { ignoring, isMissing, isStaleWrite } from '../../core/errors';
 import { transact, type Tx } from '../../core/transaction';
 import { catchUp } from './deadlines';
-import { runAfterFirstAttempt } from './firstAttempt';
 import { checkRoomForHold, readHolds } from './holds';
 import { newPurchase } from './newOrder';
+import { shareAttempt, type Reservation } from './sharedAttempt';
 
 type Offer = Input<'orders', 'reserve'>;
 
@@ -64,22 +64,26 @@ export async function writeReservation(
   return { orderId: id, lapsedHolds };
 }
 
-/** Reserves the item if it is unchanged since `lastUpdateTime`. Returns no order id if it ended lapsed holds instead. */
+/** Reserves the item if it is unchanged since `lastUpdateTime`. Returns undefined if it ended lapsed holds instead. */
 async function placeHold(
   ctx: Context,
   buyer: User,
   item: Item,
   lastUpdateTime: Timestamp | undefined,
-) {
+): Promise<Reservation | undefined> {
   const { orderId, lapsedHolds } = await transact(ctx, (tx) =>
     writeReservation(tx, buyer, item, { lastUpdateTime }),
   );
   for (const hold of lapsedHolds) await catchUp(ctx, hold.orderId);
-  return orderId;
+  return orderId ? { orderId, buyerId: buyer.id, isListed: true } : undefined;
 }
 
-/** The order's id, or nothing if something changed underfoot and it is worth another try. */
-async function tryToReserve(ctx: Context, buyer: User, offer: Offer): Promise<string | undefined> {
+/** Returns undefined if the item or the buyer's holds changed during the attempt, so that a retry may succeed. */
+async function tryToReserve(
+  ctx: Context,
+  buyer: User,
+  offer: Offer,
+): Promise<Reservation | undefined> {
   // Read outside the transaction: a crowd that locks one item keeps each other waiting.
   const snapshot = await ctx.db.doc('items', offer.itemId).get();
   const item = snapshot.data();
@@ -89,9 +93,7 @@ async function tryToReserve(ctx: Context, buyer: User, offer: Offer): Promise<st
   if (item.liveOrder) {
     const order = await catchUp(ctx, item.liveOrder.id);
     if (order.state === 'cancelled' || order.state === 'refunded') return undefined;
-    if (order.buyerId !== buyer.id)
-      throw new Refusal(item.listed ? 'just_sold' : 'item_unavailable');
-    return order.id;
+    return { orderId: order.id, buyerId: order.buyerId, isListed: item.listed };
   }
 
   checkForSale(item, offer, ctx.clock.now());
@@ -102,11 +104,16 @@ async function tryToReserve(ctx: Context, buyer: User, offer: Offer): Promise<st
 
 async function reserveWithRetries(ctx: Context, buyer: User, offer: Offer) {
   for (let tries = 0; tries < MAX_TRIES; tries += 1) {
-    const orderId = await tryToReserve(ctx, buyer, offer);
-    if (orderId) return { orderId };
+    const reservation = await tryToReserve(ctx, buyer, offer);
+    if (reservation) return reservation;
   }
   throw new Refusal('busy');
 }
 
-export const reserve: Handler<'orders', 'reserve'> = (ctx, buyer, offer) =>
-  runAfterFirstAttempt(ctx, offer.itemId, () => reserveWithRetries(ctx, buyer, offer));
+export const reserve: Handler<'orders', 'reserve'> = async (ctx, buyer, offer) => {
+  const { orderId, buyerId, isListed } = await shareAttempt(ctx, offer.itemId, () =>
+    reserveWithRetries(ctx, buyer, offer),
+  );
+  if (buyerId !== buyer.id) throw new Refusal(isListed ? 'just_sold' : 'item_unavailable');
+  return { orderId };
+};
