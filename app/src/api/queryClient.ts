@@ -1,13 +1,17 @@
 import { MINUTE, type CollectionName } from '@danchu/domain';
-import { QueryClient, replaceEqualDeep, type QueryKey } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import isEqual from 'fast-deep-equal';
 import { documentOf, type Description, type Row } from './descriptions';
 
 /** How long an answer that no screen shows stays in memory. */
 export const VISIT = 30 * MINUTE;
 
-/** An unchanged answer keeps its identity, and a changed list keeps that of its unchanged rows. */
+/**
+ * An unchanged document keeps its identity, so a snapshot re-renders only the rows that changed.
+ * React Query's default compares dates by reference, and every document holds dates.
+ */
 const keepIfEqual = (previous: unknown, next: unknown) =>
-  replaceEqualDeep(previous, next) === previous ? previous : next;
+  isEqual(previous, next) ? previous : next;
 
 /** Every answer of this visit, under `[description]`. */
 export const queryClient = new QueryClient({
