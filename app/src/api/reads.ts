@@ -4,6 +4,7 @@ import type { AnswerTo, Description, Listenable, Row } from './descriptions';
 import { Failure } from './failure';
 import { loadFirebase } from './firebase';
 import { requireOnline } from './online';
+import { trackPendingRead } from './pendingReads';
 import { shareRows } from './queryClient';
 
 const shared = <D extends Description>(description: D, answer: unknown) =>
@@ -26,7 +27,8 @@ async function ask(description: Description): Promise<unknown> {
 /** The server's answer now. Throws a `Refusal` or a `Failure`. */
 export async function fetchOnce<D extends Description>(description: D): Promise<AnswerTo<D>> {
   requireOnline();
-  return shared(description, await ask(description));
+  const finishRead = trackPendingRead();
+  return shared(description, await ask(description).finally(finishRead));
 }
 
 /**
@@ -40,20 +42,30 @@ export function listen<D extends Listenable>(
 ): () => void {
   let isStopped = false;
   let stop: (() => void) | undefined;
+  const finishRead = trackPendingRead();
+  const reportError = (error: Error) => {
+    finishRead();
+    onError(error);
+  };
   loadFirebase()
     .then(({ database }) => {
       if (isStopped) return;
       stop = database.listen(description, {
-        onAnswer: (answer) => onAnswer(shared(description, answer)),
-        onError,
+        onAnswer(answer) {
+          finishRead();
+          onAnswer(shared(description, answer));
+        },
+        onError: reportError,
         onSilence: () => requestCheck('silence'),
       });
     })
     .catch((error: unknown) => {
-      if (!isStopped) onError(error instanceof Failure ? error : new Failure('unexpected', error));
+      if (!isStopped)
+        reportError(error instanceof Failure ? error : new Failure('unexpected', error));
     });
   return () => {
     isStopped = true;
+    finishRead();
     stop?.();
   };
 }

@@ -8,7 +8,7 @@ import { ROUTE_NAMES, routes, type RouteName } from './routes';
 
 export type ScreenComponent = ComponentType<object>;
 
-const QUIET_FOR = 500;
+const IDLE_DELAY = 1_000;
 
 /** A query rather than `React.lazy`, which never tries again after a failed fetch. */
 const codeOf = (name: RouteName) =>
@@ -30,31 +30,30 @@ export function useScreenCode(name: RouteName): Read<ScreenComponent> {
 
 async function fetchAllCode() {
   for (const name of ROUTE_NAMES) await queryClient.prefetchQuery(codeOf(name));
-  await Promise.allSettled([loadGestures(), loadToaster()]);
+  if (Platform.OS === 'web') await Promise.allSettled([loadGestures(), loadToaster()]);
 }
 
 /**
- * A phone has every screen in its bundle. A browser fetches the rest once the first screen's
- * answers have stopped coming, so that they do not slow it and are there if the connection goes.
+ * Loads the remaining code once no read has been pending for `IDLE_DELAY`, so that it does not
+ * compete with the first screen. A browser then has every screen if the connection is lost.
  */
 export function useCodeAhead() {
   const isOnline = useOnline();
   useEffect(() => {
-    if (Platform.OS !== 'web' || !isOnline) return;
+    if (!isOnline) return;
     let timer: ReturnType<typeof setTimeout> | undefined;
-    const stopWatching = queryClient.getQueryCache().subscribe((event) => {
-      const isAnswer = event.type === 'updated' && event.action.type === 'success';
-      if (!isAnswer || event.query.queryKey[0] === 'screen') return;
-      // A tile can be tapped as soon as it shows.
-      if (timer === undefined) void queryClient.prefetchQuery(codeOf('Item'));
+    const unsubscribe = pendingReadStore.subscribe(({ count }) => {
       clearTimeout(timer);
+      if (count > 0) return;
+      // A tile can be tapped as soon as it shows.
+      void queryClient.prefetchQuery(codeOf('Item'));
       timer = setTimeout(() => {
-        stopWatching();
+        unsubscribe();
         void fetchAllCode();
-      }, QUIET_FOR);
+      }, IDLE_DELAY);
     });
     return () => {
-      stopWatching();
+      unsubscribe();
       clearTimeout(timer);
     };
   }, [isOnline]);
