@@ -2,6 +2,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useEffect, type ComponentType } from 'react';
 import { Platform } from 'react-native';
 import { Failure, queryClient, useOnline, useReadState, type Read } from '../api';
+import { pendingReadStore } from '../api/pendingReads';
 import { loadToaster } from '../components/toast';
 import { loadGestures } from '../components/useGestureParts';
 import { ROUTE_NAMES, routes, type RouteName } from './routes';
