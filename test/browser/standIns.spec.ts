@@ -73,13 +73,13 @@ test(
 );
 
 test(
-  'the minute sweep still runs after a seed has disabled the triggers',
+  'a scheduled function still runs after a seed has disabled the triggers',
   { tag: '@alone' },
   async ({ shop }) => {
     const { orderId, parcel } = await shop.order('shipped');
     await withoutTriggers(shop.ports, () => shop.deliverParcel(parcel));
 
-    await runScheduledFunction(shop.ports, 'sweepEveryMinute');
+    await runScheduledFunction(shop.ports, 'sweepHourly');
 
     expect((await shop.get('orders', orderId)).state).toBe('delivered');
   },
