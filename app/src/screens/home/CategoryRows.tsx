@@ -11,8 +11,13 @@ import { homeText } from '../../i18n/text/home';
 import { useGo } from '../../shell/go';
 import { useCategoryRows } from './useCategoryRows';
 
-/** `afterFirst` waits for one row, so that a newcomer sees goods before anything is asked of them. */
-export function CategoryRows({ afterFirst }: { afterFirst: ReactNode }) {
+interface Props {
+  /** Follows the first row, so that a newcomer sees goods before anything is asked of them. */
+  afterFirst: ReactNode;
+  isFirstRowOnly: boolean;
+}
+
+export function CategoryRows({ afterFirst, isFirstRowOnly }: Props) {
   return (
     <ReadView read={useCategoryRows()} skeleton={<TileSkeletons />}>
       {(rows) => {
@@ -22,8 +27,8 @@ export function CategoryRows({ afterFirst }: { afterFirst: ReactNode }) {
         return (
           <>
             {first}
-            {afterFirst}
-            {others}
+            {!isFirstRowOnly && afterFirst}
+            {!isFirstRowOnly && others}
           </>
         );
       }}

@@ -1,6 +1,6 @@
 import type { Item } from '@danchu/domain';
 import Gift from 'lucide-react-native/icons/gift';
-import { useMemo, useRef } from 'react';
+import { useDeferredValue, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useArrivals } from '../../components/following/feed/useArrivals';
 import { useFeed } from '../../components/following/feed/useFeed';
@@ -39,7 +39,12 @@ export function HomeScreen() {
   const { pages: feed, areWaiting, reveal, onScroll } = useArrivals(useFeed());
   const shown = useShownItems(feed.data ?? NO_ITEMS);
   const leadingCount = LEADING_ROWS * useTileColumns();
-  const rest = useMemo(() => shown.slice(leadingCount), [shown, leadingCount]);
+  // The sections below the first screenful are added by a background render.
+  const isInitialRender = useDeferredValue(false, true);
+  const rest = useMemo(
+    () => (isInitialRender ? NO_ITEMS : shown.slice(leadingCount)),
+    [isInitialRender, shown, leadingCount],
+  );
 
   const showArrivals = () => {
     reveal();
@@ -64,7 +69,10 @@ export function HomeScreen() {
           </Section>
         </View>
       )}
-      <CategoryRows afterFirst={feed.status === 'ready' && shown.length === 0 && <Suggestions />} />
+      <CategoryRows
+        isFirstRowOnly={isInitialRender}
+        afterFirst={feed.status === 'ready' && shown.length === 0 && <Suggestions />}
+      />
       {rest.length > 0 && <Section large title={t('moreFeed')} />}
     </View>
   );
