@@ -1,5 +1,11 @@
+import { Readable } from 'node:stream';
 import { after, DAY, MINUTE, type News } from '@danchu/domain';
-import { FieldPath, type Query, type WriteBatch } from 'firebase-admin/firestore';
+import {
+  FieldPath,
+  type Query,
+  type QueryDocumentSnapshot,
+  type WriteBatch,
+} from 'firebase-admin/firestore';
 import type { Context } from '../../core/context';
 import { isAlreadyThere } from '../../core/errors';
 import { newJob, type JobKind } from '../../workers/jobs';
@@ -7,8 +13,7 @@ import { groupDeliveryJob, type GroupNews } from './groupDelivery';
 import { newNotification } from './notify';
 
 const READERS_PER_BATCH = 490;
-/** Bounds the job's memory, which holds one query's snapshots at a time. */
-const BATCHES_PER_QUERY = 2;
+const BATCHES_PER_QUERY = 5;
 /** Fan-outs write most notifications, and without an expiry their storage grows without limit. */
 const RETENTION_TIME = 90 * DAY;
 /** Well inside a function's time limit. The next sweep carries on from the cursor. */
@@ -25,21 +30,49 @@ interface Broadcast<Row> {
   subject: string;
 }
 
-async function* readersAfter<Row>(
-  { db }: Context,
-  { audience, readerField, exceptUserId }: Broadcast<Row>,
+interface ReaderBatch {
+  userIds: string[];
+  /** The id of the batch's last audience document, which is the cursor after it. */
+  lastId: string;
+}
+
+/** Streams one query's rows and keeps only the uids, because snapshots take many times the memory. */
+async function readAudiencePage<Row>(
+  { audience, readerField }: Broadcast<Row>,
   cursor: string | null,
 ) {
-  const all = audience.orderBy(FieldPath.documentId()).select(readerField);
-  const rest = cursor ? all.startAfter(cursor) : all;
-  for await (const page of db.pages(rest, READERS_PER_BATCH * BATCHES_PER_QUERY)) {
-    for (let start = 0; start < page.length; start += READERS_PER_BATCH) {
-      const rows = page.slice(start, start + READERS_PER_BATCH);
-      const readers = new Set(rows.map((row): string => row.get(readerField)));
-      const userIds = [...readers].filter((userId) => userId !== exceptUserId);
-      yield { userIds, lastId: rows.at(-1)?.id ?? '' };
+  const firstPage = audience
+    .orderBy(FieldPath.documentId())
+    .select(readerField)
+    .limit(READERS_PER_BATCH * BATCHES_PER_QUERY);
+  const rows: AsyncIterable<unknown> = (cursor ? firstPage.startAfter(cursor) : firstPage).stream();
+
+  const batches: ReaderBatch[] = [];
+  let userIds: string[] = [];
+  let lastId = '';
+  for await (const row of rows as AsyncIterable<QueryDocumentSnapshot>) {
+    userIds.push(row.get(readerField));
+    lastId = row.id;
+    if (userIds.length === READERS_PER_BATCH) {
+      batches.push({ userIds, lastId });
+      userIds = [];
     }
   }
+  const nextCursor = batches.length === BATCHES_PER_QUERY ? lastId : null;
+  if (userIds.length > 0) batches.push({ userIds, lastId });
+  return { batches, nextCursor };
+}
+
+async function* readAudience<Row>(broadcast: Broadcast<Row>, startCursor: string | null) {
+  let cursor = startCursor;
+  do {
+    const { batches, nextCursor } = await readAudiencePage(broadcast, cursor);
+    for (const { userIds, lastId } of batches) {
+      const readerIds = [...new Set(userIds)].filter((userId) => userId !== broadcast.exceptUserId);
+      yield { userIds: readerIds, lastId };
+    }
+    cursor = nextCursor;
+  } while (cursor);
 }
 
 function batchFor({ db, clock }: Context, group: GroupNews): WriteBatch {
@@ -96,7 +129,11 @@ export function defineFanOut<Payload extends object, Row>(
       const { news, subject } = broadcast;
       const turnEndsAt = after(ctx.clock.now(), TURN);
 
-      for await (const { userIds, lastId } of readersAfter(ctx, broadcast, cursor)) {
+      // The stream reads ahead, so the next query runs while this page's batches commit.
+      const batches: AsyncIterable<ReaderBatch> = Readable.from(readAudience(broadcast, cursor), {
+        highWaterMark: BATCHES_PER_QUERY,
+      });
+      for await (const { userIds, lastId } of batches) {
         await tellOnce(ctx, { userIds, news, subject }, (batch) => checkpoint(lastId, batch));
         if (ctx.clock.now() >= turnEndsAt) return { againAt: ctx.clock.now() };
       }
