@@ -12,8 +12,11 @@ export type Shelf = keyof typeof SHELVES;
 /** One answer may take this share of its shelf. */
 const LARGEST_SHARE = 1 / 4;
 
-/** `<saved at> <checksum> <JSON>` */
-const ENTRY_HEAD = /^(\d+) (\w+) /;
+/** Increment it when a cached document's shape changes. Entries of any other version are dropped. */
+const CACHE_VERSION = 1;
+
+/** `v<version> <saved at> <checksum> <JSON>` */
+const ENTRY_HEAD = new RegExp(`^v${CACHE_VERSION} (\\d+) (\\w+) `);
 
 /** FNV-1a. Screens trust a document's shape, so one that was altered in storage must not reach them. */
 function checksumOf(text: string): string {
@@ -50,7 +53,8 @@ function dropOldest(owner: string | null, shelf: Shelf) {
 export function saveAnswer(owner: string | null, shelf: Shelf, key: string, answer: unknown) {
   const json = JSON.stringify(answer);
   const fits = json.length <= SHELVES[shelf].maxLength * LARGEST_SHARE;
-  writeEntry(owner, `${shelf}/${key}`, fits ? `${Date.now()} ${checksumOf(json)} ${json}` : null);
+  const entry = `v${CACHE_VERSION} ${Date.now()} ${checksumOf(json)} ${json}`;
+  writeEntry(owner, `${shelf}/${key}`, fits ? entry : null);
   dropOldest(owner, shelf);
 }
 

@@ -6,7 +6,7 @@ import { keptOnDevice, useKept } from './kept';
 import { handDeviceTo, loadDevice } from './storage';
 
 const ORDERS = [{ id: 'a', total: 83_000, paidAt: new Date('2026-05-11T01:00:00Z') }];
-const ORDERS_KEY = 'danchu/v1/mina/lists/orders';
+const ORDERS_KEY = 'danchu/mina/lists/orders';
 const DRAFT = keptOnDevice('draft', v.object({ title: v.string() }));
 
 async function restart() {
@@ -53,6 +53,7 @@ test('a shelf is bounded by size too, and one huge answer cannot empty it', () =
 test.each([
   ['cut short', (entry: string) => entry.slice(0, -9)],
   ['altered', (entry: string) => entry.replace('83000', 'null')],
+  ['of another cache version', (entry: string) => entry.replace(/^v\d+/, 'v0')],
   ['of another form', () => '{"id":7}'],
 ])('an answer that is %s is dropped', async (_how, spoil) => {
   await AsyncStorage.setItem(ORDERS_KEY, spoil((await AsyncStorage.getItem(ORDERS_KEY))!));
@@ -62,11 +63,8 @@ test.each([
   expect(await AsyncStorage.getItem(ORDERS_KEY)).toBeNull();
 });
 
-test('what another version or account left behind is removed at the start', async () => {
-  await AsyncStorage.multiSet([
-    ['danchu/v0/mina/lists/orders', '[]'],
-    ['danchu/v1/joon/lists/orders', '[]'],
-  ]);
+test('another account’s entries are removed at startup', async () => {
+  await AsyncStorage.setItem('danchu/joon/lists/orders', '[]');
   await restart();
   expect(await AsyncStorage.getAllKeys()).toEqual(['danchu/owner', ORDERS_KEY]);
 });
@@ -79,7 +77,7 @@ test('a kept thing is there on the first render after a restart, unless it is co
   const second = renderHook(() => useKept(DRAFT));
   expect(second.result.current[0]).toEqual({ title: '코트' });
 
-  await AsyncStorage.setItem('danchu/v1/mina/kept/draft', '{"title":7}');
+  await AsyncStorage.setItem('danchu/mina/kept/draft', '{"title":7}');
   await act(restart);
   expect(second.result.current[0]).toBeNull();
 });

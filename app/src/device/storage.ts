@@ -1,12 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
-/** Raise it when a kept value's shape changes: everything under another version is dropped. */
-const VERSION = 1;
 const ROOT = 'danchu/';
 const OWNER_KEY = `${ROOT}owner`;
 
-const prefixOf = (owner: string | null) => `${ROOT}v${VERSION}/${owner ?? 'guest'}/`;
+const prefixOf = (owner: string | null) => `${ROOT}${owner ?? 'guest'}/`;
 
 interface DeviceState {
   /** The uid whose things the device holds. Null for a guest. */
