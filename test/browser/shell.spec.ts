@@ -33,14 +33,16 @@ test('a wrong link, or one for another role, says so', async ({ shop, open }) =>
 
 test('a sale counts on the My tab, and its toast opens the order', async ({ shop, open }) => {
   const { seller, buyer, orderId, item } = await shop.order('pending_payment');
+  // The badge for this earlier sale proves that the page's Firestore listeners are connected.
+  await shop.order('paid', { seller, buyer, item: { title: 'Earlier sale' } });
   const page = await open('/sell', { as: seller });
-  await expect(page.getByRole('button', { name: 'Add photos' })).toBeVisible();
+  await expect(page.getByRole('link', { name: 'My, 1 order waits on you' })).toBeVisible();
 
-  await shop.pay(buyer, orderId);
-  await page.getByRole('status').getByRole('button', { name: item.title }).click();
+  const toast = page.getByRole('status').getByRole('button', { name: item.title });
+  await Promise.all([toast.click(), shop.pay(buyer, orderId)]);
   await expect(page).toHaveURL(paths.order(orderId));
   await page.goBack();
-  await expect(page.getByRole('link', { name: 'My, 1 order waits on you' })).toBeVisible();
+  await expect(page.getByRole('link', { name: 'My, 2 orders wait on you' })).toBeVisible();
 });
 
 test('My opens on Selling while a sale is unshipped', async ({ shop, open }) => {

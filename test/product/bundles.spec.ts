@@ -41,7 +41,9 @@ for (const platform of ['ios', 'android', 'web']) {
 
 test('the web entry scripts hold none of the packages that load on demand', () => {
   const entryScripts = read(EXPORTED_APP, 'index.html').match(/_expo\/[^"]+\.js/g)!;
-  const sources = entryScripts.flatMap((script): string[] => JSON.parse(read(EXPORTED_APP, `${script}.map`)).sources);
+  const sources = entryScripts.flatMap(
+    (script): string[] => JSON.parse(read(EXPORTED_APP, `${script}.map`)).sources,
+  );
   const onDemandPackages = /node_modules\/(@firebase|react-hook-form|react-native-reanimated)\//;
 
   expect(sources).toContainEqual(expect.stringContaining('node_modules/react-dom/'));

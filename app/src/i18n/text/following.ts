@@ -47,7 +47,7 @@ export const followingText = defineText({
     emptyTitle: 'You don’t follow anyone yet',
     emptyBody: 'Follow people whose taste you share to see their new pieces and flea markets.',
     newCount: '%{figure} new',
-    lastListed: 'Updated %{ago}',
+    lastListed: 'Last listed: %{ago}',
     nothingListed: 'Nothing listed yet',
     noLongerVerified: 'No longer verified',
     unavailable: 'This wardrobe is unavailable',
