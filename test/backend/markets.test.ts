@@ -233,7 +233,7 @@ test('forgetting a member removes their markets, reminders and watches, and no o
   const { item } = await shop.order('pending_payment');
   const stayer = await shop.member();
   for (const member of [leaver, stayer]) {
-    await member.call('wardrobes', 'setMarketReminder', { marketId, wanted: true });
+    await member.call('wardrobes', 'setMarketReminder', { marketId, enabled: true });
     await member.call('wardrobes', 'watchHold', { itemId: item.id });
   }
 

@@ -15,8 +15,8 @@ async function waitingForMarket() {
     shop.member({ locale: 'en' }),
     announcedMarket(shop, { opensAt, pieces: [{}] }),
   ]);
-  const remind = (wanted: boolean, member = fan) =>
-    member.call('wardrobes', 'setMarketReminder', { marketId: market.marketId, wanted });
+  const remind = (enabled: boolean, member = fan) =>
+    member.call('wardrobes', 'setMarketReminder', { marketId: market.marketId, enabled });
   await remind(true);
   return { shop, fan, remind, ...market };
 }
@@ -107,7 +107,7 @@ describe('Remind me', () => {
     const { marketId } = await draftMarket(shop, { opensAt, pieces: [] });
     const asking = (await shop.member()).call('wardrobes', 'setMarketReminder', {
       marketId,
-      wanted: true,
+      enabled: true,
     });
     expect(await refusalOf(asking)).toEqual({ code: 'not_found' });
   });

@@ -5,6 +5,8 @@ export interface ActionState<Args extends unknown[]> {
   /** Resolves with whether it succeeded, and never rejects. A second tap meanwhile does nothing. */
   run: (...args: Args) => Promise<boolean>;
   isPending: boolean;
+  /** True once a run has succeeded, which can be before a listener reports the write. */
+  hasSucceeded: boolean;
   /** Why the last run failed. */
   error: Error | null;
   reset: () => void;
@@ -16,6 +18,7 @@ export function useAction<Args extends unknown[]>(
   { onError }: { onError?: (error: Error) => void } = {},
 ): ActionState<Args> {
   const [isPending, setIsPending] = useState(false);
+  const [hasSucceeded, setHasSucceeded] = useState(false);
   const [error, setError] = useState<Error | null>(null);
   // Two taps can land before the redraw that disables the button.
   const isRunning = useRef(false);
@@ -27,6 +30,7 @@ export function useAction<Args extends unknown[]>(
     setError(null);
     try {
       await action(...args);
+      setHasSucceeded(true);
       return true;
     } catch (thrown) {
       const failure = thrown instanceof Error ? thrown : new Failure('unexpected', thrown);
@@ -39,5 +43,5 @@ export function useAction<Args extends unknown[]>(
     }
   }
 
-  return { run, isPending, error, reset: useCallback(() => setError(null), []) };
+  return { run, isPending, hasSucceeded, error, reset: useCallback(() => setError(null), []) };
 }

@@ -67,7 +67,7 @@ export function scriptMarkets(script: Script) {
     pieces: COMING_MARKET_PIECES,
     opensAt: () => script.hourOf(-2, 20),
   });
-  const reminder = { marketId: 'quiet-closet', wanted: true };
+  const reminder = { marketId: 'quiet-closet', enabled: true };
   for (const id of CROWD.slice(0, 6))
     script.at(0.25, id, () => script.stage.callAs(id)('wardrobes', 'setMarketReminder', reminder));
 }

@@ -60,7 +60,7 @@ export const marketActions = {
   setMarketReminder: action({
     access: 'member',
     rateLimit: tapLimit,
-    input: v.object({ marketId: idField, wanted: v.boolean() }),
+    input: v.object({ marketId: idField, enabled: v.boolean() }),
   }),
   /** Answers with the item's state, which may have changed since the caller missed it. */
   watchHold: action({

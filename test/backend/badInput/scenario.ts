@@ -65,7 +65,7 @@ async function runMarketActions({ shop, send, buyer, seller }: Scene) {
   await send(seller, 'wardrobes.saveMarket', { id: marketId, title: 'Sale', opensAt: TOMORROW });
   await shop.item(seller, { marketId });
   await send(seller, 'wardrobes.announceMarket', { marketId });
-  await send(buyer, 'wardrobes.setMarketReminder', { marketId, wanted: true });
+  await send(buyer, 'wardrobes.setMarketReminder', { marketId, enabled: true });
   await send(seller, 'wardrobes.marketSales', { marketId });
   await send(seller, 'wardrobes.callOffMarket', { marketId });
   await send(seller, 'wardrobes.dissolveMarket', { marketId });

@@ -44,7 +44,7 @@ function MissedItem({ missed, onClose }: { missed: Item; onClose: () => void }) 
       onClose={onClose}
       footer={
         <>
-          {state === 'reserved' && <WatchHold itemId={missed.id} />}
+          {state === 'reserved' && <WatchHold key={missed.id} itemId={missed.id} />}
           {state === 'active' && <Button label={t('backToItem')} onPress={onClose} />}
           <Button variant="secondary" label={t('wardrobe')} onPress={openWardrobe} />
         </>

@@ -16,7 +16,8 @@ export function WatchHold({ itemId }: { itemId: string }) {
   const stored = useRead(myId ? holdWatchOf(myId, itemId) : null, { live: true });
   const watch = useAction(() => call('wardrobes', 'watchHold', { itemId }));
   const ask = useMemberAction(() => watch.run());
-  if (stored.data) return <StatusMessage tone="success" message={t('watching')} />;
+  if (stored.data || watch.hasSucceeded)
+    return <StatusMessage tone="success" message={t('watching')} />;
   return (
     <>
       <ErrorMessage error={watch.error} />

@@ -19,7 +19,7 @@ export function DrawScreen({ drawId }: { drawId: string }) {
   const t = useText(eventText);
   const isWide = useIsWide();
   const read = useRead(drawById(drawId), { live: true, keep: true });
-  const entry = read.data && <Entry draw={read.data} />;
+  const entry = read.data && <Entry key={drawId} draw={read.data} />;
 
   return (
     <Screen title={t('draw')} width={isWide ? 'content' : 'form'} footer={!isWide && entry}>

@@ -54,7 +54,8 @@ function EnterButton({ draw, hasEntered }: { draw: Draw; hasEntered: boolean }) 
   const enter = useAction(() => call('events', 'enter', { drawId: draw.id }));
   const onPress = useMemberAction(() => enter.run());
 
-  if (hasEntered) return <Button label={word('entered')} icon={Check} disabled onPress={onPress} />;
+  if (hasEntered || enter.hasSucceeded)
+    return <Button label={word('entered')} icon={Check} disabled onPress={onPress} />;
   if (state !== 'open')
     return (
       <Button

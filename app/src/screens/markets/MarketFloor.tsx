@@ -32,7 +32,7 @@ export function MarketFloor({ market, isOwner }: { market: Market; isOwner: bool
     (item: Item) => <BuyPiece item={item} busy={item.id === pendingItemId} onBuy={buy} />,
     [buy, pendingItemId],
   );
-  const visitorAction = phase === 'coming' && <RemindButton marketId={market.id} />;
+  const visitorAction = phase === 'coming' && <RemindButton key={market.id} marketId={market.id} />;
 
   return (
     <Screen

@@ -1,5 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import { useState } from 'react';
 import { call, useAction, useOnline, useRead } from '../../api';
 import { reminderOf } from '../../api/queries/markets';
 import { Button } from '../../components/Button';
@@ -12,24 +13,27 @@ export function RemindButton({ marketId }: { marketId: string }) {
   const t = useText(marketText);
   const myId = useMyId();
   const isOnline = useOnline();
-  const isSet = Boolean(useRead(myId ? reminderOf(myId, marketId) : null, { live: true }).data);
-  const change = useAction(
-    async (wanted: boolean) => {
-      await call('wardrobes', 'setMarketReminder', { marketId, wanted });
-      if (wanted) showToast(t('reminderSet'));
+  const storedReminder = useRead(myId ? reminderOf(myId, marketId) : null, { live: true }).data;
+  const [lastSavedValue, setLastSavedValue] = useState<boolean>();
+  const isSet = lastSavedValue ?? Boolean(storedReminder);
+  const saveReminder = useAction(
+    async (enabled: boolean) => {
+      await call('wardrobes', 'setMarketReminder', { marketId, enabled });
+      setLastSavedValue(enabled);
+      if (enabled) showToast(t('reminderSet'));
     },
     { onError: showError },
   );
-  const ask = useMemberAction((_member, wanted: boolean) => change.run(wanted));
+  const setReminder = useMemberAction((_member, enabled: boolean) => saveReminder.run(enabled));
 
   return (
     <Button
       icon={isSet ? BellRing : Bell}
       label={t(isSet ? 'reminding' : 'remind')}
       variant={isSet ? 'secondary' : 'primary'}
-      busy={change.isPending}
+      busy={saveReminder.isPending}
       disabled={!isOnline}
-      onPress={() => ask(!isSet)}
+      onPress={() => setReminder(!isSet)}
     />
   );
 }

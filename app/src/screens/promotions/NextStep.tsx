@@ -35,7 +35,7 @@ function Claim({ promotionId }: { promotionId: string }) {
   const onClaim = useMemberAction(() => claim.run());
 
   if (coupon?.usedOrderId) return <StatusMessage title={t('alreadyUsed')} />;
-  return coupon ? (
+  return coupon || claim.hasSucceeded ? (
     <>
       <StatusMessage tone="success" title={t('claimed')} message={t('claimedBody')} />
       <Button label={t('browse')} variant="dark" onPress={() => go.to('Search')} />

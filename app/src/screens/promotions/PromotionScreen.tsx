@@ -23,7 +23,7 @@ export function PromotionScreen({ promotionId }: { promotionId: string }) {
     <Screen
       title={t('promotion')}
       width="form"
-      footer={read.data && <NextStep promotion={read.data} />}
+      footer={read.data && <NextStep key={promotionId} promotion={read.data} />}
     >
       <ReadView read={read}>
         {(promotion) => (

@@ -39,11 +39,11 @@ export function scheduleReminder(tx: Tx, market: Market) {
 export const setMarketReminder: Handler<'wardrobes', 'setMarketReminder'> = (
   ctx,
   { id: userId },
-  { marketId, wanted },
+  { marketId, enabled },
 ) =>
   transact(ctx, async (tx) => {
     const id = idOf(userId, marketId);
-    if (!wanted) return tx.delete('marketReminders', id);
+    if (!enabled) return tx.delete('marketReminders', id);
     if (await tx.find('marketReminders', id)) return;
 
     // Read without a lock, so that a crowd's taps never hold up the owner.
