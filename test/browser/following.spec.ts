@@ -106,7 +106,7 @@ test('Following marks what is new until it has been seen, and mutes', async ({ s
   await expect(feedOf(page).getByRole('group')).toHaveCount(2);
   await getTabLink(page, 'Following').click();
 
-  await expect(getText(page, /^Updated /)).toBeVisible();
+  await expect(getText(page, /^Last listed: /)).toBeVisible();
   await expect(getText(page, 'New')).toHaveCount(0);
   await expect(getButton(page, `Unmute ${influencer.nickname}`)).toBeVisible();
 });

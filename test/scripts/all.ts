@@ -5,8 +5,9 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
 const QUEUES = [
-  // `indexes` reads the queries that `emulated` and `browser` recorded.
-  ['emulated', 'browser', 'indexes'],
+  // `browser` ends with serial tests, so it runs while the other queue is still busy.
+  // `indexes` reads the queries that `browser` and `emulated` recorded.
+  ['browser', 'emulated', 'indexes'],
   ['lint', 'types', 'unit', 'screen', 'product'],
 ];
 
