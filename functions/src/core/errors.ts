@@ -10,6 +10,16 @@ export const isStaleWrite = hasStatus(GrpcStatus.FAILED_PRECONDITION);
 /** A transaction that lost to others every time it ran. */
 export const isContention = hasStatus(GrpcStatus.ABORTED);
 
+/**
+ * The SDK resends an aborted query with the id of its closed transaction. The emulator rejects that
+ * with a message that the SDK does not retry on, so this restores the retryable status.
+ */
+export function restoreAbortedStatus(error: unknown): never {
+  const isClosedTransaction =
+    error instanceof Error && error.message.includes('Transaction is invalid or closed');
+  throw isClosedTransaction ? Object.assign(error, { code: GrpcStatus.ABORTED }) : error;
+}
+
 /** For `.catch`: lets one expected kind of error pass, and gives undefined for it. */
 export const ignoring = (isExpected: (error: unknown) => boolean) => (error: unknown) => {
   if (!isExpected(error)) throw error;

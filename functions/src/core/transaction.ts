@@ -9,6 +9,7 @@ import type {
 } from 'firebase-admin/firestore';
 import type { Context } from './context';
 import type { Database } from './database';
+import { restoreAbortedStatus } from './errors';
 
 /** Firestore's types find dotted paths only in plain object types, not in interfaces. */
 type Plain<T> = T extends Date | unknown[] ? T : { [Key in keyof T]: Plain<T[Key]> };
@@ -38,7 +39,8 @@ export class Tx {
   }
 
   async list<T>(query: Query<T>): Promise<T[]> {
-    return (await this.transaction.get(query)).docs.map((snapshot) => snapshot.data());
+    const { docs } = await this.transaction.get(query).catch(restoreAbortedStatus);
+    return docs.map((snapshot) => snapshot.data());
   }
 
   create<Name extends CollectionName>(name: Name, id: string, document: Collections[Name]) {
