@@ -25,8 +25,8 @@ export function createBackend(services: Services) {
   const ctx = createContext(services);
   return {
     ctx,
-    call: (area: Area, identity: Identity | null, data: unknown) =>
-      dispatch(ctx, routers, area, identity, data),
+    call: (area: Area, identity: Identity | null, data: unknown, clientKey?: string | null) =>
+      dispatch(ctx, routers, area, identity, data, clientKey),
     /** False if the webhook is not the gateway's. */
     receiveWebhook: (webhook: Webhook) => receiveWebhook(ctx, webhook),
     runJob: (id: string) => runJob(ctx, jobKinds, id),

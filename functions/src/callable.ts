@@ -7,6 +7,7 @@ import {
 } from 'firebase-functions/https';
 import type { Backend } from './backend';
 import { getIdentity } from './core/caller';
+import { getClientKey } from './core/clientKey';
 import { describeError } from './core/errors';
 import { findLimitViolation } from './core/requestLimits';
 
@@ -40,10 +41,11 @@ function addLimitCheck<Callable extends HttpsFunction>(callable: Callable): Call
 }
 
 export function createCallable(area: Area, getBackend: () => Backend) {
-  const callable = onCall({ region: REGION }, async ({ auth, data }) => {
+  const callable = onCall({ region: REGION }, async ({ auth, data, rawRequest }) => {
     const backend = getBackend();
     try {
-      const result = await backend.call(area, getIdentity(auth), data);
+      const clientKey = getClientKey(rawRequest.get('x-forwarded-for'));
+      const result = await backend.call(area, getIdentity(auth), data, clientKey);
       // The callable protocol has no dates; JSON turns them into ISO strings.
       return JSON.parse(JSON.stringify(result));
     } catch (error) {

@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 import { LOOPBACK, urlOf } from '@danchu/dev/src/addresses';
 import { listen } from '@danchu/dev/src/server/listen';
 import { createCloudFunctions } from '@danchu/functions/cloudFunctions';
+import { getClientKey } from '@danchu/functions/core/clientKey';
 import express from 'express';
 import { afterAll, expect, test, vi } from 'vitest';
 import { sharedShop } from '../support/shop';
@@ -10,15 +11,16 @@ const shop = sharedShop();
 const functions = createCloudFunctions(() => ({ ...shop.ctx, firestore: shop.db.firestore }));
 const app = express()
   .use(express.json({ limit: '1mb' }))
+  .post('/account', functions.account)
   .post('/items', functions.items)
   .post('/paymentWebhook', functions.paymentWebhook);
 const server = await listen(app, 0, LOOPBACK);
 afterAll(() => server.close());
 
-const post = (path: string, body: string) =>
+const post = (path: string, body: string, headers = {}) =>
   fetch(urlOf((server.address() as AddressInfo).port) + path, {
     method: 'POST',
-    headers: { 'content-type': 'application/json' },
+    headers: { 'content-type': 'application/json', ...headers },
     body,
   });
 
@@ -29,6 +31,7 @@ const callAccount = (uid: string, provider: string, data: object) =>
   functions.account.run({
     auth: { uid, token: { firebase: { sign_in_provider: provider } } },
     data,
+    rawRequest: { get: () => undefined },
   });
 
 test.each([
@@ -59,6 +62,16 @@ test.each(['password', 'anonymous'])('a %s session counts as signed out', async 
   await expect(callAccount(id, provider, { action: 'changeNickname', nickname })).rejects.toThrow(
     'sign_in_required',
   );
+});
+
+test('a code request is counted under the key of its client, with no IP address stored', async () => {
+  const body = JSON.stringify({ data: { action: 'requestCode', email: 'kim@danchu.test' } });
+  await post('/account', body, { 'x-forwarded-for': '198.51.100.1, 203.0.113.7' });
+
+  const codes = await shop.all('signInCodes');
+  const counters = await shop.db.collection('rateLimits').get();
+  expect(codes).toMatchObject([{ requests: [{ clientKey: getClientKey('203.0.113.7') }] }]);
+  expect(JSON.stringify([codes, counters.docs.map(({ id }) => id)])).not.toContain('203.0.113.7');
 });
 
 test('an internal error is logged with redaction, and its text is not sent to the caller', async () => {

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { action, noInput, returns, type RateLimit } from '../calls/action';
+import { action, noInput, returns } from '../calls/action';
 import { problem } from '../calls/refusals';
 import { digitsField, emailField, paragraphsField } from '../fields';
 import { LOCALES } from '../locale';
@@ -28,11 +28,6 @@ export const SIGN_IN_CODE = {
   lifetime: 10 * MINUTE,
   tries: 5,
   resendAfter: 30 * SECOND,
-  /** For one address, since it last signed in. */
-  requestLimits: [
-    { calls: 10, minutes: 60 },
-    { calls: 20, minutes: 24 * 60 },
-  ] satisfies RateLimit[],
 };
 
 export const signInCodeField = v.pipe(

@@ -48,7 +48,8 @@ export interface SignInCode {
   hash: string;
   sentAt: Date;
   triesLeft: number;
-  requests: { madeAt: Date }[];
+  /** Those since the address last signed in. */
+  requests: { madeAt: Date; clientKey?: string | null }[];
   /** Firestore's time-to-live removes it then, when its requests no longer count. */
   expiresAt: Date;
 }

@@ -21,6 +21,7 @@ export type Handler<A extends Area, N extends ActionName<A>> = (
   ctx: Context,
   caller: Caller<AccessOf<A, N>>,
   input: Input<A, N>,
+  clientKey?: string | null,
 ) => Promise<Result<A, N>>;
 
 export type Routes<A extends Area, Names extends ActionName<A> = ActionName<A>> = {
@@ -29,7 +30,12 @@ export type Routes<A extends Area, Names extends ActionName<A> = ActionName<A>> 
 
 export type Routers = { [A in Area]: Routes<A> };
 
-type AnyHandler = (ctx: Context, caller: unknown, input: unknown) => Promise<object | void>;
+type AnyHandler = (
+  ctx: Context,
+  caller: unknown,
+  input: unknown,
+  clientKey: string | null,
+) => Promise<object | void>;
 
 function parseActionName(data: unknown, area: Area): string {
   const named = v.safeParse(v.object({ action: v.picklist(Object.keys(contract[area])) }), data);
@@ -56,6 +62,7 @@ export async function dispatch(
   area: Area,
   identity: Identity | null,
   data: unknown,
+  clientKey: string | null = null,
 ): Promise<object> {
   const name = parseActionName(data, area);
   // The contract and `Routers` tie each name to its types; past this point the name is only a string.
@@ -65,7 +72,7 @@ export async function dispatch(
   try {
     const caller = await admit(ctx, action.access, identity);
     const input = checkInput(action, data);
-    const run = async () => (await handler(ctx, caller, input)) ?? {};
+    const run = async () => (await handler(ctx, caller, input, clientKey)) ?? {};
     if (!identity) return await run();
 
     if (action.rateLimit) await countAgainst(ctx, `${identity.uid}_${name}`, action.rateLimit);
