@@ -1,5 +1,5 @@
 import { Refusal } from '@danchu/domain';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { pressAndroidBack } from '../../test-support/androidBack';
 import { renderScreen } from '../../test-support/renderScreen';
 import { ConfirmSheet } from './ConfirmSheet';
@@ -36,6 +36,16 @@ test('it stays while the action runs, and closes when that ends', async () => {
 
   await act(async () => finish());
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('two taps before the next render confirm once', async () => {
+  const onConfirm = jest.fn();
+  const { confirm } = await ask(onConfirm);
+  await act(async () => {
+    fireEvent.press(confirm);
+    fireEvent.press(confirm);
+  });
+  expect(onConfirm).toHaveBeenCalledTimes(1);
 });
 
 test('a refusal is worded in the sheet, which stays open', async () => {

@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useAction } from '../api';
 import { commonText, useText } from '../i18n';
 import { Button } from './Button';
 import { ErrorMessage } from './ErrorMessage';
@@ -31,42 +32,37 @@ export function ConfirmSheet({
   ...sheet
 }: Props) {
   const t = useText(commonText);
-  const [{ busy, error }, setAttempt] = useState<{ busy?: boolean; error?: unknown }>({});
-
-  const close = () => {
-    setAttempt({});
+  const confirm = useAction(async () => {
+    await onConfirm();
     onClose();
-  };
-  const confirm = async () => {
-    setAttempt({ busy: true });
-    try {
-      await onConfirm();
-      close();
-    } catch (thrown) {
-      setAttempt({ error: thrown });
-    }
-  };
+  });
+
+  function cancel() {
+    if (confirm.isPending) return;
+    confirm.reset();
+    onClose();
+  }
 
   return (
     <Sheet
       {...sheet}
-      onClose={() => busy || close()}
-      dismissible={!busy}
+      onClose={cancel}
+      dismissible={!confirm.isPending}
       footer={
         <>
-          <ErrorMessage error={error} />
+          <ErrorMessage error={confirm.error} />
           <Button
             label={confirmLabel}
             variant={danger ? 'danger' : 'primary'}
-            busy={busy}
+            busy={confirm.isPending}
             disabled={disabled}
-            onPress={confirm}
+            onPress={confirm.run}
           />
           <Button
             label={cancelLabel ?? t('notNow')}
             variant="quiet"
-            disabled={busy}
-            onPress={close}
+            disabled={confirm.isPending}
+            onPress={cancel}
           />
         </>
       }

@@ -27,5 +27,6 @@ export const currentLocale = (): Locale => useLanguage.getState().locale;
 
 export function setLocale(locale: Locale): void {
   useLanguage.setState({ locale });
-  void AsyncStorage.setItem(STORAGE_KEY, locale);
+  // If storage is full, the choice lasts until the app restarts.
+  AsyncStorage.setItem(STORAGE_KEY, locale).catch(() => undefined);
 }

@@ -5,13 +5,10 @@ import * as v from 'valibot';
 import { useText } from '../../i18n';
 import { addressText } from '../../i18n/text/addresses';
 import { useMember } from '../../session';
-import { Button } from '../Button';
-import { ErrorMessage } from '../ErrorMessage';
-import { SheetBackGuard } from '../forms/LeaveGuard';
+import { FormSheet } from '../forms/FormSheet';
 import { SwitchField } from '../forms/SwitchField';
 import { TextField } from '../forms/TextField';
 import { useSchemaForm } from '../forms/useSchemaForm';
-import { Sheet } from '../Sheet';
 import { saveAddress } from './useAddressBook';
 
 const schema = v.object({ ...postalAddressSchema.entries, isDefault: v.boolean() });
@@ -43,17 +40,13 @@ export function AddressSheet({ book, address, onSaved, onClose }: Props) {
   });
 
   return (
-    <Sheet
+    <FormSheet
       open
       title={t(address === 'new' ? 'add' : 'edit')}
+      form={form}
+      submitLabel={t('save')}
+      discardsOnClose
       onClose={onClose}
-      dismissible={!form.isDirty}
-      footer={
-        <>
-          <ErrorMessage error={form.error} />
-          <Button label={t('save')} busy={form.isSubmitting} onPress={form.submit} />
-        </>
-      }
     >
       <TextField control={control} name="recipient" label={t('recipient')} autoComplete="name" />
       <TextField
@@ -90,7 +83,6 @@ export function AddressSheet({ book, address, onSaved, onClose }: Props) {
       {!original.isDefault && (
         <SwitchField control={control} name="isDefault" label={t('makeDefault')} checkbox />
       )}
-      <SheetBackGuard isDirty={form.isDirty} onLeave={onClose} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,21 +1,41 @@
-import type { FieldValues } from 'react-hook-form';
+import { useState } from 'react';
 import { Button } from '../Button';
 import { ErrorMessage } from '../ErrorMessage';
 import { Sheet, type SheetProps } from '../Sheet';
-import type { SchemaForm } from './useSchemaForm';
+import { DiscardSheet } from './DiscardSheet';
+import type { FormStatus } from './useSchemaForm';
 
 interface Props extends Omit<SheetProps, 'footer' | 'dismissible'> {
-  form: Pick<SchemaForm<FieldValues>, 'submit' | 'isSubmitting' | 'isDirty' | 'error'>;
+  form: FormStatus;
   submitLabel: string;
   danger?: boolean;
+  /** Set it if `onClose` unmounts the form. The sheet then asks before it discards edits. */
+  discardsOnClose?: boolean;
 }
 
-/** A short form in a sheet. The form lives with the caller, so closing the sheet keeps what was typed. */
-export function FormSheet({ form, submitLabel, danger, ...sheet }: Props) {
+/** A short form in a sheet. It stays open during a submit, so that a failure is shown. */
+export function FormSheet({
+  form,
+  submitLabel,
+  danger,
+  discardsOnClose,
+  onClose,
+  children,
+  ...sheet
+}: Props) {
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function requestClose() {
+    if (form.isSubmitting) return;
+    if (discardsOnClose && form.isDirty) setIsConfirmingDiscard(true);
+    else onClose();
+  }
+
   return (
     <Sheet
       {...sheet}
-      dismissible={!form.isDirty}
+      onClose={requestClose}
+      dismissible={!form.isDirty && !form.isSubmitting}
       footer={
         <>
           <ErrorMessage error={form.error} />
@@ -27,6 +47,13 @@ export function FormSheet({ form, submitLabel, danger, ...sheet }: Props) {
           />
         </>
       }
-    />
+    >
+      {children}
+      <DiscardSheet
+        open={isConfirmingDiscard}
+        onConfirm={onClose}
+        onClose={() => setIsConfirmingDiscard(false)}
+      />
+    </Sheet>
   );
 }

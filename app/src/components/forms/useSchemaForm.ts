@@ -1,6 +1,6 @@
 import { problem, Refusal, type RefusalCode } from '@danchu/domain';
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   get,
   useForm,
@@ -10,6 +10,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import * as v from 'valibot';
+import { showError } from '../toast';
 
 interface Options<Typed extends FieldValues, Checked> {
   schema: v.GenericSchema<Typed, Checked>;
@@ -28,6 +29,11 @@ export interface SchemaForm<Typed extends FieldValues> extends UseFormReturn<Typ
   error: unknown;
 }
 
+export type FormStatus = Pick<
+  SchemaForm<FieldValues>,
+  'submit' | 'isSubmitting' | 'isDirty' | 'error'
+>;
+
 /** A form checked by the same schema as its call. A failed submit keeps all that was typed. */
 export function useSchemaForm<Typed extends FieldValues, Checked>({
   schema,
@@ -41,8 +47,17 @@ export function useSchemaForm<Typed extends FieldValues, Checked>({
   });
   const [error, setError] = useState<unknown>(null);
   const sending = useRef(false);
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   function showFailure(thrown: unknown) {
+    if (!isMounted.current) return showError(thrown);
     if (!(thrown instanceof Refusal)) return setError(thrown);
     const named = String(thrown.values.field ?? '');
     const field =

@@ -1,13 +1,13 @@
 import { CARRIERS, trackingUrl, type Parcel } from '@danchu/domain';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLocale, useText } from '../../i18n';
 import { trackingText } from '../../i18n/text/tracking';
 import { space } from '../../theme';
 import { Button } from '../Button';
+import { openExternalUrl } from '../externalLinks';
 import { FactRow } from '../FactRow';
-import { showError } from '../toast';
 
 /** Its children are further small buttons. */
 export function ParcelFacts({ parcel, children }: { parcel: Parcel; children?: ReactNode }) {
@@ -23,7 +23,7 @@ export function ParcelFacts({ parcel, children }: { parcel: Parcel; children?: R
           icon={ExternalLink}
           variant="secondary"
           small
-          onPress={() => Linking.openURL(trackingUrl(parcel)).catch(showError)}
+          onPress={() => openExternalUrl(trackingUrl(parcel))}
         />
         {children}
       </View>

@@ -1,7 +1,7 @@
 import { Refusal } from '@danchu/domain';
-import { Linking } from 'react-native';
 import { useErrorText, useText } from '../../i18n';
 import { photoText } from '../../i18n/text/photos';
+import { openSystemSettings } from '../externalLinks';
 import { StatusMessage } from '../StatusMessage';
 import { isPending } from './uploads';
 import type { PhotoList } from './usePhotoList';
@@ -19,9 +19,7 @@ export function PhotoProblem({ list: { problem, isConnected } }: { list: PhotoLi
     <StatusMessage
       tone="danger"
       message={problem instanceof Refusal ? errorText(problem) : t(problem)}
-      action={
-        denied ? { label: t('openSettings'), onPress: () => Linking.openSettings() } : undefined
-      }
+      action={denied ? { label: t('openSettings'), onPress: openSystemSettings } : undefined}
     />
   );
 }

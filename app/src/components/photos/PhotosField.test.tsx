@@ -9,14 +9,19 @@ import { useSchemaForm } from '../forms/useSchemaForm';
 import { PhotosField } from './PhotosField';
 
 jest.mock('expo-image-picker');
-jest.mock('./encodePhoto', () => ({ encodePhoto: async (picture: object) => picture }));
+jest.mock('./encodePhoto', () => ({
+  async encodePhoto(picture: { uri: string }) {
+    if (picture.uri === 'corrupt') throw new Error('Cannot decode the image');
+    return picture;
+  },
+}));
 
 const picker = ImagePicker as unknown as Record<keyof typeof ImagePicker, jest.Mock>;
 const pictures = (...uris: string[]) => ({ canceled: false, assets: uris.map((uri) => ({ uri })) });
 const schema = v.object({ photoKeys: photoKeysField({ min: 1 }) });
 const press = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 
-function Form({ onSubmit }: { onSubmit: (keys: string[]) => void }) {
+function Form({ max, onSubmit }: { max?: number; onSubmit: (keys: string[]) => void }) {
   const form = useSchemaForm({
     schema,
     defaultValues: { photoKeys: [] },
@@ -24,19 +29,19 @@ function Form({ onSubmit }: { onSubmit: (keys: string[]) => void }) {
   });
   return (
     <>
-      <PhotosField control={form.control} name="photoKeys" label="Photos" />
+      <PhotosField control={form.control} name="photoKeys" label="Photos" max={max} />
       <Button label="Send" onPress={form.submit} />
     </>
   );
 }
 
-function openForm() {
+function openForm(max?: number) {
   const finishers = new Map<string, (key: string) => void>();
   const upload = ({ uri }: { uri: string }) =>
     new Promise<string>((finish) => finishers.set(uri, finish));
   const onSubmit = jest.fn();
   const remove = jest.fn(async () => undefined);
-  renderScreen(<Form onSubmit={onSubmit} />, {
+  renderScreen(<Form max={max} onSubmit={onSubmit} />, {
     services: { media: { upload, urlFor: String, remove } },
   });
   return {
@@ -58,6 +63,7 @@ test.each([
   'with permission denied, %s leads to the phone’s settings',
   async (button, request, message) => {
     picker[request].mockResolvedValue({ granted: false });
+    jest.mocked(Linking.openSettings).mockResolvedValue();
     openForm();
     await press(button);
     expect(screen.getByText(message)).toBeOnTheScreen();
@@ -91,6 +97,18 @@ test('a removed photo leaves the store too, unless the form may have saved it', 
   await press('Send');
   await press('Remove photo 1');
   expect(remove.mock.calls).toEqual([['me/c'], ['me/b']]);
+});
+
+test('a single photo stays in the store if its replacement cannot be decoded', async () => {
+  picker.launchImageLibraryAsync.mockResolvedValueOnce(pictures('a'));
+  picker.launchImageLibraryAsync.mockResolvedValueOnce(pictures('corrupt'));
+  const { onSubmit, remove, finishUpload } = openForm(1);
+  await press('Add photos');
+  await finishUpload('a');
+  await press('Add photos');
+  await press('Send');
+  expect(onSubmit.mock.calls).toEqual([[['me/a']]]);
+  expect(remove).not.toHaveBeenCalled();
 });
 
 test('without a media store it says so, and takes no photo', () => {

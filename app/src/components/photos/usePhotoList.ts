@@ -48,10 +48,11 @@ export function usePhotoList<Typed extends FieldValues>({
     latest.current = keys;
   }, [keys]);
 
-  function change(next: string[]) {
+  /** `restorableKeys` leave the list but stay in the media store until the next change. */
+  function change(next: string[], restorableKeys: string[] = []) {
     latest.current = next;
     onChange(next);
-    unsaved.deleteAllBut(next);
+    unsaved.deleteAllBut([...next, ...restorableKeys]);
   }
 
   function replace(key: string, ...replacements: string[]) {
@@ -83,7 +84,7 @@ export function usePhotoList<Typed extends FieldValues>({
       .slice(0, max - kept.length)
       .map((picture) => ({ picture, key: newPendingKey() }));
     if (added.length < pictures.length) setProblem(new Refusal('too_many_photos', { max }));
-    change([...kept, ...added.map(({ key }) => key)]);
+    change([...kept, ...added.map(({ key }) => key)], displaced);
 
     // One at a time: ten decoded camera photos would take half a gigabyte.
     for (const { picture, key } of added) {

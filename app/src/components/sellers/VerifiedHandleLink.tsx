@@ -1,11 +1,11 @@
 import { profileUrl, type SocialProfile } from '@danchu/domain';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useText } from '../../i18n';
 import { platformText, sellerText } from '../../i18n/text/sellers';
 import { colors, size, space } from '../../theme';
+import { openExternalUrl } from '../externalLinks';
 import { Text } from '../Text';
-import { showError } from '../toast';
 import { Touchable } from '../Touchable';
 
 /** Opens a social profile, in its own app where the phone has it. */
@@ -16,7 +16,7 @@ export function VerifiedHandleLink({ verified }: { verified: SocialProfile }) {
     <Touchable
       role="link"
       aria-label={t('openProfile', { platform, handle: verified.handle })}
-      onPress={() => Linking.openURL(profileUrl(verified)).catch(showError)}
+      onPress={() => openExternalUrl(profileUrl(verified))}
       style={styles.link}
     >
       <Text

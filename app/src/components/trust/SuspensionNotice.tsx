@@ -1,13 +1,12 @@
-import { Linking } from 'react-native';
 import { useRead } from '../../api';
 import { suspensionOf } from '../../api/queries/trust';
 import { useText } from '../../i18n';
 import { sellerRecordText } from '../../i18n/text/sellerRecord';
 import { useServices } from '../../integrations/services';
 import { useMe } from '../../session';
+import { openExternalUrl } from '../externalLinks';
 import { StatusMessage } from '../StatusMessage';
 import { Text } from '../Text';
-import { showError } from '../toast';
 
 /** Tells a suspended member what happened and why. For anyone else it draws and reads nothing. */
 export function SuspensionNotice() {
@@ -27,7 +26,7 @@ export function SuspensionNotice() {
       message={t(`effects.${suspension.state}`)}
       action={{
         label: t('contact'),
-        onPress: () => Linking.openURL(`mailto:${contactEmail}`).catch(showError),
+        onPress: () => openExternalUrl(`mailto:${contactEmail}`),
       }}
     >
       <Text variant="captionStrong" tone="danger">

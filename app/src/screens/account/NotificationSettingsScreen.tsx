@@ -1,9 +1,9 @@
 import { NOTICE_TOPICS, type NoticeTopic } from '@danchu/domain';
-import { openSettings } from 'expo-linking';
 import { useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { commit, updating, useOnline } from '../../api';
 import { Card } from '../../components/Card';
+import { openSystemSettings } from '../../components/externalLinks';
 import { Screen } from '../../components/Screen';
 import { StatusMessage } from '../../components/StatusMessage';
 import { Text } from '../../components/Text';
@@ -22,7 +22,7 @@ function PushProblem() {
   if (!push) return <StatusMessage title={t('pushMissing')} message={t('pushDeniedBody')} />;
   if (permission !== 'denied') return null;
   const action =
-    Platform.OS === 'web' ? undefined : { label: t('openSettings'), onPress: openSettings };
+    Platform.OS === 'web' ? undefined : { label: t('openSettings'), onPress: openSystemSettings };
   return (
     <StatusMessage
       tone="warning"

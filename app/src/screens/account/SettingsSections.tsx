@@ -1,6 +1,4 @@
 import { LOCALES, type Locale } from '@danchu/domain';
-import { openURL } from 'expo-linking';
-import { openBrowserAsync } from 'expo-web-browser';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -16,8 +14,8 @@ import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { Checkbox } from '../../components/Checkbox';
+import { openExternalUrl, openInAppBrowser } from '../../components/externalLinks';
 import { ListRow } from '../../components/ListRow';
-import { showError } from '../../components/toast';
 import { setLocale, useLocale, useText } from '../../i18n';
 import { accountText } from '../../i18n/text/account';
 import { useServices } from '../../integrations/services';
@@ -108,13 +106,13 @@ export function About() {
   const { termsUrl, privacyUrl, contactEmail } = useServices().settings;
   return (
     <SettingsGroup title={t('about')}>
-      <ListRow icon={FileText} title={t('terms')} onPress={() => openBrowserAsync(termsUrl)} />
-      <ListRow icon={Shield} title={t('privacy')} onPress={() => openBrowserAsync(privacyUrl)} />
+      <ListRow icon={FileText} title={t('terms')} onPress={() => openInAppBrowser(termsUrl)} />
+      <ListRow icon={Shield} title={t('privacy')} onPress={() => openInAppBrowser(privacyUrl)} />
       <ListRow
         icon={Mail}
         title={t('contact')}
         caption={contactEmail}
-        onPress={() => openURL(`mailto:${contactEmail}`).catch(showError)}
+        onPress={() => openExternalUrl(`mailto:${contactEmail}`)}
       />
     </SettingsGroup>
   );

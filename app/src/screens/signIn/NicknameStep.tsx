@@ -1,11 +1,11 @@
 import { consentField, NICKNAME_LENGTH, nicknameField } from '@danchu/domain';
-import { openBrowserAsync } from 'expo-web-browser';
 import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
 import { call } from '../../api';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ErrorMessage } from '../../components/ErrorMessage';
+import { openInAppBrowser } from '../../components/externalLinks';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { TextField } from '../../components/forms/TextField';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
@@ -26,7 +26,7 @@ const schema = v.object({
 
 function PolicyLink({ label, url }: { label: string; url: string }) {
   return (
-    <Touchable role="link" onPress={() => openBrowserAsync(url)} style={styles.link}>
+    <Touchable role="link" onPress={() => openInAppBrowser(url)} style={styles.link}>
       <Text variant="caption" tone="soft" style={styles.underlined}>
         {label}
       </Text>

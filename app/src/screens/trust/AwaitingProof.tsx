@@ -1,5 +1,4 @@
 import { claimedProfile, type InfluencerApplication } from '@danchu/domain';
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FactRow } from '../../components/FactRow';
 import { VerifiedHandleLink } from '../../components/sellers/VerifiedHandleLink';
+import { copyText } from '../../components/sharing/copyText';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { showError, showToast } from '../../components/toast';
@@ -22,8 +22,7 @@ interface Props {
 export function AwaitingProof({ application, onChange }: Props) {
   const t = useText(verificationText);
   const format = useFormat();
-  const copy = () =>
-    setStringAsync(application.proofCode).then(() => showToast(t('copied')), showError);
+  const copy = () => copyText(application.proofCode).then(() => showToast(t('copied')), showError);
 
   return (
     <>

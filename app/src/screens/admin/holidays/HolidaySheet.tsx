@@ -1,10 +1,8 @@
 import { holidayAdminActions, type Holiday } from '@danchu/domain';
 import { call } from '../../../api';
-import { Button } from '../../../components/Button';
-import { ErrorMessage } from '../../../components/ErrorMessage';
+import { FormSheet } from '../../../components/forms/FormSheet';
 import { TextField } from '../../../components/forms/TextField';
 import { useSchemaForm } from '../../../components/forms/useSchemaForm';
-import { Sheet } from '../../../components/Sheet';
 import { showToast } from '../../../components/toast';
 import { commonText, useText } from '../../../i18n';
 import { adminHolidayText } from '../../../i18n/text/adminHolidays';
@@ -23,19 +21,14 @@ export function HolidaySheet({ holiday, onClose }: { holiday: Holiday; onClose: 
       showToast(common('saved'));
     },
   });
-  const footer = (
-    <>
-      <ErrorMessage error={form.error} />
-      <Button label={common('save')} busy={form.isSubmitting} onPress={form.submit} />
-    </>
-  );
 
   return (
-    <Sheet
+    <FormSheet
       open
       title={t(isNew ? 'add' : 'edit')}
-      dismissible={!form.isDirty}
-      footer={footer}
+      form={form}
+      submitLabel={common('save')}
+      discardsOnClose
       onClose={onClose}
     >
       <TextField
@@ -53,6 +46,6 @@ export function HolidaySheet({ holiday, onClose }: { holiday: Holiday; onClose: 
         label={t('name')}
         onSubmitEditing={form.submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -33,6 +33,7 @@ export function PictureSheet({ part, onClose }: { part: 'cover' | 'avatar'; onCl
       form={form}
       submitLabel={common('save')}
       open
+      discardsOnClose
       onClose={onClose}
     >
       <PhotoField
