@@ -87,7 +87,7 @@ export const createDocuments = (role: string): Record<string, any[]> => ({
   ],
   addresses: [{ ...address, id: 'home', userId: 'me', isDefault: true }],
   items: [coat, createItem('scarf', 'me', 'Wool scarf')],
-  orders: [unpaidOrder, shippedOrder],
+  orders: [unpaidOrder, shippedOrder, { ...shippedOrder, id: 'others', buyerId: 'buyer' }],
   markets: [
     {
       id: 'spring',

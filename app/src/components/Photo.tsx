@@ -1,8 +1,9 @@
 import { Image, type ImageProps } from 'expo-image';
 import type { LucideIcon } from 'lucide-react-native';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useOnline } from '../api';
 import { useServices } from '../integrations/services';
 import { colors, radius, size } from '../theme';
 
@@ -20,6 +21,17 @@ interface Props extends Pick<ImageProps, 'contentFit' | 'priority' | 'allowDowns
   style?: StyleProp<ViewStyle>;
   /** Drawn over the photo. */
   children?: ReactNode;
+}
+
+/** Calls `onReconnect` when the app comes back online. Only a failed photo mounts it. */
+function ReconnectListener({ onReconnect }: { onReconnect: () => void }) {
+  const isOnline = useOnline();
+  const wasOnline = useRef(isOnline);
+  useEffect(() => {
+    if (isOnline && !wasOnline.current) onReconnect();
+    wasOnline.current = isOnline;
+  });
+  return null;
 }
 
 export function Photo({
@@ -60,6 +72,7 @@ export function Photo({
       ) : (
         <View style={[StyleSheet.absoluteFill, styles.missing]}>
           {Icon && <Icon size={size.icon} color={colors.strongLine} />}
+          {uri ? <ReconnectListener onReconnect={() => setBrokenUri(undefined)} /> : null}
         </View>
       )}
       {children}

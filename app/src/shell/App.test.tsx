@@ -9,12 +9,14 @@ import {
 } from '../../test-support/renderApp';
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import * as ImagePicker from 'expo-image-picker';
-import { openAuthSessionAsync } from 'expo-web-browser';
+import { openAuthSessionAsync, openBrowserAsync } from 'expo-web-browser';
 import { Dimensions, Keyboard, KeyboardAvoidingView, Pressable, ScrollView } from 'react-native';
 import { pressAndroidBack } from '../../test-support/androidBack';
-import { client } from '../../test-support/fakeFirebase';
+import { backend, client } from '../../test-support/fakeFirebase';
 import { findNativeTreeProblems } from '../../test-support/nativeTree';
+import { Failure } from '../api';
 import { go, navigator } from './navigator';
 import { ROUTE_NAMES, routes } from './routes';
 
@@ -39,6 +41,11 @@ const getStack = () => navigator.getRootState()?.routes.map(({ name }) => name);
 
 async function pressButton(name: string | RegExp) {
   fireEvent.press(screen.getByRole('button', { name }));
+  await flushUpdates();
+}
+
+async function pressTab(name: string) {
+  fireEvent.press(screen.getByRole('link', { name }), { preventDefault() {} });
   await flushUpdates();
 }
 
@@ -112,16 +119,45 @@ describe('navigation', () => {
 
   test('a second tap on a tab scrolls its list to the top', async () => {
     await launchApp();
-    fireEvent.press(screen.getByRole('link', { name: 'Home' }), { preventDefault() {} });
+    await pressTab('Home');
     expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
   });
 
-  test('Android’s Back asks before it discards a typed address', async () => {
+  test('the Search tab keeps its query while another tab is open', async () => {
+    await launchApp('danchu://search?text=coat');
+    await pressTab('Home');
+    await pressTab('Search');
+    expect(go.getPath()).toBe('/search?text=coat');
+  });
+
+  test('backTo returns to the screen with the same params', async () => {
+    await launchApp('danchu://items/coat');
+    await receiveLink('danchu://items/scarf');
+    await receiveLink('danchu://settings');
+    act(() => go.backTo('Item', { itemId: 'coat' }));
+    expect(getStack()).toEqual(['Tabs', 'Item']);
+  });
+
+  test('backTo does not reuse the screen of another item', async () => {
+    await launchApp('danchu://items/scarf');
+    await receiveLink('danchu://settings');
+    act(() => go.backTo('Item', { itemId: 'coat' }));
+    await flushUpdates();
+    expect(getStack()).toEqual(['Tabs', 'Item', 'Item']);
+  });
+
+  test.each([
+    ['Android’s Back', pressAndroidBack],
+    [
+      'VoiceOver’s escape',
+      () => fireEvent(screen.getByLabelText('Postcode'), 'accessibilityEscape'),
+    ],
+  ])('%s asks before it discards a typed address', async (_name, closeSheet) => {
     await launchApp('danchu://settings/addresses');
     await pressButton(/^Add/);
     fireEvent.changeText(screen.getByLabelText('Postcode'), '04524');
     await flushUpdates();
-    await pressAndroidBack();
+    await closeSheet();
     await pressButton('Keep editing');
     expect(screen.getByLabelText('Postcode')).toHaveDisplayValue('04524');
   });
@@ -132,6 +168,46 @@ describe('navigation', () => {
     await pressButton(/Trench coat/);
     expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
+});
+
+describe('a save that ends after its form was left', () => {
+  let save: { resolve(result: object): void; reject(error: Error): void };
+
+  beforeEach(async () => {
+    await launchApp('danchu://settings');
+    await receiveLink('danchu://settings/profile');
+    fireEvent.changeText(screen.getByLabelText('Nickname'), 'haneul');
+    client.functions.send.mockReturnValueOnce(
+      new Promise((resolve, reject) => (save = { resolve, reject })),
+    );
+    await pressButton('Save');
+    await pressAndroidBack();
+  });
+
+  test('does not close the screen underneath', async () => {
+    save.resolve({});
+    await flushUpdates();
+    expect(getStack()).toEqual(['Tabs', 'Settings']);
+  });
+
+  test('reports its failure in a toast', async () => {
+    save.reject(new Failure('unreachable'));
+    await flushUpdates();
+    expect(screen.getByText(/isn’t answering/)).toBeOnTheScreen();
+  });
+});
+
+test('an operator can open an order between two other members', async () => {
+  await resetDevice('admin');
+  await launchApp('danchu://orders/others');
+  expect(screen.getByText('123456789012')).toBeOnTheScreen();
+});
+
+test('a link that no app can open is reported in a toast', async () => {
+  jest.mocked(openBrowserAsync).mockRejectedValueOnce(new Error('No matching browser activity'));
+  await launchApp('danchu://settings');
+  await pressButton(/^Terms/);
+  expect(screen.getByText(/went wrong/)).toBeOnTheScreen();
 });
 
 test.each([
@@ -194,6 +270,15 @@ describe('sign-in', () => {
     expect(client.auth.signInWithProvider).not.toHaveBeenCalled();
   });
 
+  test('signing in on a second Sign-in screen returns to the link that asked for it', async () => {
+    await launchApp('danchu://sign-in');
+    await receiveLink('danchu://orders/shipped');
+    await pressButton('Sign in');
+    act(() => backend.setState({ uid: 'me' }));
+    await flushUpdates();
+    expect(go.getPath()).toBe('/orders/shipped');
+  });
+
   test('Android’s Back returns from the code to the e-mail address', async () => {
     await launchApp('danchu://sign-in');
     fireEvent.changeText(screen.getByLabelText('E-mail address'), 'me@danchu.example');
@@ -226,6 +311,15 @@ describe('a restart while the camera is open', () => {
     await launchApp();
     expect(getStack()).toEqual(['Tabs']);
   });
+});
+
+test('a photo that failed to load offline is requested again on reconnection', async () => {
+  await launchApp('danchu://orders/shipped');
+  act(() => emitNetworkState({ isConnected: false }));
+  act(() => screen.UNSAFE_getByType(Image).props.onError());
+  act(() => emitNetworkState({ isConnected: true }));
+  await flushUpdates();
+  expect(screen.UNSAFE_queryAllByType(Image)).toHaveLength(1);
 });
 
 describe('offline', () => {

@@ -5,6 +5,7 @@ import { ReadView } from '../components/ReadView';
 import { Screen } from '../components/Screen';
 import { AccessGate } from './AccessGate';
 import { ErrorBoundary } from './ErrorBoundary';
+import { GoContext, useGo, type Go } from './go';
 import { isTab, type RouteName } from './routes';
 import { useScreenCode } from './screenCode';
 import {
@@ -33,6 +34,28 @@ function useScreenHandle(name: RouteName): ScreenHandle {
   );
 }
 
+/**
+ * `back`, `backTo` and `replace` remove the top screen, so they act only while that is the caller.
+ * A save can finish after its screen was closed or covered.
+ */
+function useScreenGo(): Go {
+  const navigation = useNavigation();
+  const go = useGo();
+  return useMemo(() => {
+    function requireFocus<Args extends unknown[]>(navigate: (...args: Args) => void) {
+      return (...args: Args) => {
+        if (navigation.isFocused()) navigate(...args);
+      };
+    }
+    return {
+      ...go,
+      back: requireFocus(go.back),
+      backTo: requireFocus(go.backTo),
+      replace: requireFocus(go.replace),
+    };
+  }, [navigation, go]);
+}
+
 function LateScreen({ name, params }: { name: RouteName; params: object | undefined }) {
   const code = useScreenCode(name);
   if (code.status === 'ready') return <code.data {...params} />;
@@ -57,11 +80,13 @@ export function RouteHost() {
   );
   return (
     <ScreenContext value={useScreenHandle(name)}>
-      <FocusContext value={isFocused}>
-        <ErrorBoundary>
-          <AccessGate name={name}>{screen}</AccessGate>
-        </ErrorBoundary>
-      </FocusContext>
+      <GoContext value={useScreenGo()}>
+        <FocusContext value={isFocused}>
+          <ErrorBoundary>
+            <AccessGate name={name}>{screen}</AccessGate>
+          </ErrorBoundary>
+        </FocusContext>
+      </GoContext>
     </ScreenContext>
   );
 }

@@ -11,7 +11,7 @@ export type Destination = {
 }[RouteName];
 
 export interface Go {
-  /** Opens a screen over this one, or returns to a tab. */
+  /** Opens a screen over this one, or returns to a tab. Without params, the tab keeps its own. */
   to(...destination: Destination): void;
   /** The same, but Back skips this screen. */
   replace(...destination: Destination): void;

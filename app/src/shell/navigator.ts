@@ -6,6 +6,7 @@ import {
   getStateFromPath,
   StackActions,
   type ParamListBase,
+  type Route,
 } from '@react-navigation/native';
 import { shallow } from 'zustand/shallow';
 import type { Go } from './go';
@@ -14,24 +15,36 @@ import { isTab } from './routes';
 
 export const navigator = createNavigationContainerRef<ParamListBase>();
 
-const moveBy = (action: 'push' | 'replace' | 'popTo') => (name: string, params?: object) => {
-  if (isTab(name))
-    return navigator.dispatch(
-      CommonActions.navigate(TABS, { screen: name, params }, { pop: true }),
-    );
+function switchToTab(name: string, params: object | undefined) {
+  const tabParams = { screen: name, params, merge: params === undefined };
+  navigator.dispatch(CommonActions.navigate(TABS, tabParams, { pop: true }));
+}
 
+const isSameRoute = (route: Route<string> | undefined, name: string, params: object = {}) =>
+  route?.name === name && shallow(route.params ?? {}, params);
+
+const createOpener = (action: 'push' | 'replace') => (name: string, params?: object) => {
+  if (isTab(name)) return switchToTab(name, params);
   // A double tap would otherwise open the screen twice.
-  const current = navigator.getCurrentRoute();
-  if (current?.name === name && shallow(current.params ?? {}, params ?? {})) return;
+  if (isSameRoute(navigator.getCurrentRoute(), name, params)) return;
   navigator.dispatch(StackActions[action](name, params));
 };
 
-const to = moveBy('push');
+const to = createOpener('push');
+const replace = createOpener('replace');
+
+/** `StackActions.popTo` matches by name alone, so it would reuse another item's or order's screen. */
+function backTo(name: string, params?: object) {
+  const topFirst = [...(navigator.getRootState()?.routes ?? [])].reverse();
+  const depth = topFirst.findIndex((route) => isSameRoute(route, name, params));
+  if (depth > 0) navigator.dispatch(StackActions.pop(depth));
+  else replace(name, params);
+}
 
 export const go: Go = {
   to,
-  replace: moveBy('replace'),
-  backTo: moveBy('popTo'),
+  replace,
+  backTo,
   back: () => (navigator.canGoBack() ? navigator.goBack() : to('Home')),
   open(path) {
     const state = getStateFromPath(path, linkConfig);

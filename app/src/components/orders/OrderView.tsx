@@ -1,31 +1,29 @@
-import { sideOf } from '@danchu/domain';
+import { sideOf, type Purchase } from '@danchu/domain';
 import type { ReactNode } from 'react';
 import { useRead } from '../../api';
 import { orderById } from '../../api/queries/orders';
 import { useMember } from '../../session';
-import { ReadView } from '../ReadView';
-import { Screen } from '../Screen';
+import { PlaceholderScreen } from '../PlaceholderScreen';
 import type { OrderProps } from './progress';
 
 interface Props {
   orderId: string;
   title: string;
-  /** Draws the whole screen. */
+  /** Renders the whole screen for the buyer or the seller. */
   children: (props: OrderProps) => ReactNode;
+  /** Renders it for an operator who is neither. */
+  renderForOperator?: (order: Purchase) => ReactNode;
 }
 
-/** Follows one of the member's orders live, and stands in for its screen until it is there. */
-export function OrderView({ orderId, title, children }: Props) {
+/** Subscribes to an order, and shows a placeholder screen until it has loaded. */
+export function OrderView({ orderId, title, children, renderForOperator }: Props) {
   const { user } = useMember();
   const read = useRead(orderById(orderId), { live: true, keep: true });
-  const side = read.data && sideOf(read.data, user);
-  if (read.data && side) return children({ order: read.data, side });
+  const order = read.data;
+  const side = order && sideOf(order, user);
 
-  return (
-    <Screen title={title} width="form">
-      <ReadView read={read.status === 'ready' ? { ...read, data: null } : read}>
-        {() => null}
-      </ReadView>
-    </Screen>
-  );
+  if (order && side) return children({ order, side });
+  if (order?.kind === 'purchase' && user.role === 'admin' && renderForOperator)
+    return renderForOperator(order);
+  return <PlaceholderScreen title={title} read={read} />;
 }

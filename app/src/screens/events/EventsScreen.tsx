@@ -43,7 +43,7 @@ export function EventsScreen() {
             icon={Gift}
             title={t('noDraws')}
             body={t('noDrawsBody')}
-            action={{ label: t('browse'), onPress: () => go.to('Search') }}
+            action={{ label: t('browse'), onPress: () => go.to('Search', {}) }}
           />
         }
       />

@@ -13,13 +13,18 @@ import { useGo } from '../../shell/go';
 import { BuyerMoney } from './BuyerMoney';
 import { Delivery } from './Delivery';
 import { NextSteps } from './NextSteps';
+import { OperatorOrderPage } from './OperatorOrderPage';
 import { SellerMoney } from './SellerMoney';
 import { WaysOut } from './WaysOut';
 
 export function OrderScreen({ orderId }: { orderId: string }) {
   const t = useText(orderText);
   return (
-    <OrderView orderId={orderId} title={t('title')}>
+    <OrderView
+      orderId={orderId}
+      title={t('title')}
+      renderForOperator={(order) => <OperatorOrderPage order={order} />}
+    >
       {(props) => <OrderPage {...props} />}
     </OrderView>
   );

@@ -38,7 +38,7 @@ function Claim({ promotionId }: { promotionId: string }) {
   return coupon || claim.hasSucceeded ? (
     <>
       <StatusMessage tone="success" title={t('claimed')} message={t('claimedBody')} />
-      <Button label={t('browse')} variant="dark" onPress={() => go.to('Search')} />
+      <Button label={t('browse')} variant="dark" onPress={() => go.to('Search', {})} />
     </>
   ) : (
     <>

@@ -6,6 +6,7 @@ import { currentLocale } from '../../i18n';
 import { useSession } from '../../session';
 import { takeIntent } from '../../session/useMemberAction';
 import { useGo } from '../../shell/go';
+import { useIsFocused } from '../../shell/screenContext';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { NicknameStep } from './NicknameStep';
@@ -34,14 +35,15 @@ function EmailAndCode() {
 export function SignInScreen() {
   const go = useGo();
   const status = useSession((session) => session.status);
+  const isFocused = useIsFocused();
 
   useEffect(() => {
     const session = useSession.getState();
-    if (session.status !== 'member') return;
+    if (session.status !== 'member' || !isFocused) return;
     const intent = takeIntent();
     go.back();
     intent?.(session);
-  }, [status, go]);
+  }, [status, isFocused, go]);
 
   useEffect(() => () => void takeIntent(), []);
 

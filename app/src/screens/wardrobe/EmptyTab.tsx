@@ -32,7 +32,7 @@ export function EmptyTab({ owner, isMine, tab, closure, onClearFilters }: Props)
   const go = useGo();
   const unblock = useUnblock(owner.id);
   const title = t(`empty.${tab}`);
-  const browse = quietly(t('browse'), () => go.to('Search'));
+  const browse = quietly(t('browse'), () => go.to('Search', {}));
 
   if (tab === 'reviews')
     return <EmptyState icon={MessageSquareText} title={title} body={t('emptyReviews')} />;
