@@ -1,5 +1,5 @@
-import { after, DAY } from '@danchu/domain';
-import { describe, expect, test } from 'vitest';
+import { after, DAY, MAX_STATEMENTS_PER_SIDE } from '@danchu/domain';
+import { describe, expect, test, vi } from 'vitest';
 import { eventsOf, noticesOf, stateOf } from '../support/books';
 import { ADDRESS, newParcel } from '../support/samples';
 import { refusalOf, sharedShop } from '../support/shop';
@@ -123,6 +123,23 @@ test('both sides add evidence, each statement once, with their own photos only',
   );
 });
 
+test('a buyer who reached the statement limit before shipping can dispute the shipped order', async () => {
+  const { orderId, buyer, seller } = await shop.order('paid');
+  await buyer.call('orders', 'dispute', { orderId, ...claim });
+  for (let index = 0; index < MAX_STATEMENTS_PER_SIDE; index += 1) {
+    await buyer.call('orders', 'addStatement', {
+      orderId,
+      id: `s${index}`,
+      note: '언제 보내나요?',
+    });
+  }
+  await buyer.call('orders', 'withdrawDispute', { orderId });
+  await seller.call('orders', 'ship', { orderId, ...newParcel() });
+
+  await buyer.call('orders', 'dispute', { orderId, reason: 'counterfeit' });
+  expect(await stateOf(shop, orderId)).toBe('disputed');
+});
+
 test('an operator never judges an order of their own', async () => {
   const operator = await shop.operator();
   for (const side of ['buyer', 'seller']) {
@@ -140,7 +157,64 @@ test('the seller can accept a refund', async () => {
   expect(moneyOut(orderId).refunds).toEqual([53_000]);
 });
 
+test('a ruling is refused if the seller has accepted the refund first', async () => {
+  const { orderId, seller } = await shop.order('disputed');
+  await seller.call('orders', 'acceptRefund', { orderId });
+
+  const ruling = resolve(orderId, { outcome: 'refund', upheldReason: 'counterfeit' });
+  expect(await refusalOf(ruling)).toEqual({ code: 'order_moved_on' });
+});
+
 describe('asking for the item back first', () => {
+  const requestReturn = ({ orderId, seller }) =>
+    seller.call('orders', 'acceptRefund', { orderId, returnAddress: ADDRESS });
+
+  test.each([
+    ['seller', requestReturn],
+    ['operator', ({ orderId }) => resolve(orderId, { outcome: 'refund', returnFirst: true })],
+  ])(
+    'the %s cannot require the return of an item that was not received',
+    async (_actor, request) => {
+      const { orderId, buyer, seller } = await shop.order('shipped');
+      await buyer.call('orders', 'dispute', { orderId, reason: 'not_received' });
+
+      expect(await refusalOf(request({ orderId, seller }))).toEqual({ code: 'nothing_to_return' });
+    },
+  );
+
+  test('the seller’s request is refused if the operator has asked first', async () => {
+    const { orderId, seller } = await shop.order('disputed');
+    await resolve(orderId, { outcome: 'refund', returnFirst: true });
+
+    expect(await refusalOf(requestReturn({ orderId, seller }))).toEqual({ code: 'order_moved_on' });
+  });
+
+  test('a tracking number that was already delivered refunds only when the seller confirms', async () => {
+    const { orderId, buyer, seller } = await shop.order('disputed');
+    await requestReturn({ orderId, seller });
+    const deliveredParcel = newParcel();
+    shop.carriers.mark(deliveredParcel, 'delivered');
+
+    await buyer.call('orders', 'shipReturn', { orderId, ...deliveredParcel });
+    await shop.settle();
+    expect(await stateOf(shop, orderId)).toBe('disputed');
+
+    await seller.call('orders', 'receiveReturn', { orderId });
+    expect(await stateOf(shop, orderId)).toBe('refunded');
+  });
+
+  test('a tracking number is accepted while the carrier is unreachable', async () => {
+    shop.expectErrors(/Carrier lookup failed/);
+    const { orderId, buyer, seller } = await shop.order('disputed');
+    await requestReturn({ orderId, seller });
+    vi.spyOn(shop.carriers, 'lookUp').mockRejectedValueOnce(new Error('Timeout'));
+
+    const parcel = newParcel();
+    await buyer.call('orders', 'shipReturn', { orderId, ...parcel });
+    const { itemReturn } = await shop.get('orders', orderId);
+    expect(itemReturn).toMatchObject({ parcel, needsManualReceipt: true });
+  });
+
   test('the refund follows its arrival', async () => {
     const { orderId, buyer, seller, parcel } = await shop.order('disputed');
     shop.carriers.mark(parcel, 'delivered');

@@ -32,6 +32,7 @@ export type OrderRefusal =
   | 'too_early_to_cancel'
   | 'tracking_number_length' // {carrier, digits}
   | 'tracking_number_reused'
+  | 'nothing_to_return'
   | 'too_many_statements' // {max}
   | 'own_order';
 

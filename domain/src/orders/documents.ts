@@ -36,6 +36,9 @@ export const DISPUTE_REASONS = [
 ] as const;
 export type DisputeReason = (typeof DISPUTE_REASONS)[number];
 
+/** A missed return pays the seller, so none may be required of a buyer who received nothing. */
+export const allowsReturn = (reason: DisputeReason): boolean => reason !== 'not_received';
+
 /** Why a dispute ends in a refund or release, and who said so. */
 export interface Ruling {
   by: Actor;
@@ -51,6 +54,8 @@ export interface ItemReturn {
   parcel: Parcel | null;
   /** The deadline for the address, and then for the parcel. Null once it is sent. */
   stepEndsAt: Date | null;
+  /** If true, the carrier's status for `parcel` is ignored, and the seller or an operator refunds. */
+  needsManualReceipt?: boolean;
 }
 
 interface OrderBase {

@@ -1,4 +1,5 @@
 import {
+  allowsReturn,
   DISPUTE_REASONS,
   disputeAdminActions,
   sellerGets,
@@ -8,6 +9,7 @@ import {
   type Purchase,
 } from '@danchu/domain';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { call, useOnline } from '../../api';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
@@ -40,9 +42,13 @@ export function Decision({ order, dispute }: { order: Purchase; dispute: Dispute
     defaultValues: { orderId: order.id, reason: '', upheldReason: dispute.reason },
     onSubmit: (_typed, checked) => setDecision(checked),
   });
+  const upheldReason = useWatch({ control: form.control, name: 'upheldReason' }) ?? dispute.reason;
   if (sideOf(order, user)) return <StatusMessage tone="warning" message={t('ownOrder')} />;
 
-  const verdicts = VERDICTS.filter(({ event }) => allowed.includes(event));
+  const verdicts = VERDICTS.filter(
+    ({ event, returnFirst }) =>
+      allowed.includes(event) && (!returnFirst || allowsReturn(upheldReason)),
+  );
   const chosen = verdicts.find(
     ({ outcome, returnFirst }) =>
       outcome === decision?.outcome && returnFirst === decision.returnFirst,

@@ -41,7 +41,7 @@ function DisputePage(props: OrderProps) {
             <Statements dispute={dispute}>
               {dispute.state === 'open' && <AddStatement orderId={orderId} />}
             </Statements>
-            <Settlements {...props} />
+            <Settlements {...props} reason={dispute.reason} />
           </>
         )}
       </ReadView>

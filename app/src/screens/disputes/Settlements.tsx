@@ -1,4 +1,4 @@
-import type { Address } from '@danchu/domain';
+import { allowsReturn, type Address, type DisputeReason } from '@danchu/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { call, useOnline } from '../../api';
@@ -13,11 +13,11 @@ import { disputeText } from '../../i18n/text/disputes';
 import { space } from '../../theme';
 
 /** The ways in which either side can end the dispute without the operator. */
-export function Settlements(props: OrderProps) {
+export function Settlements({ reason, ...props }: OrderProps & { reason: DisputeReason }) {
   const t = useText(disputeText);
   const online = useOnline();
   const { order, side } = props;
-  const canAskBack = useAllowedEvents(order, side).includes('ask_return');
+  const canAskBack = useAllowedEvents(order, side).includes('ask_return') && allowsReturn(reason);
   const [asking, setAsking] = useState(false);
   const [returnAddress, setReturnAddress] = useState<Address | null>(null);
 

@@ -14,20 +14,22 @@ import { alignWithStanding } from '../trust/standingJobs';
 import { suspendSeller } from '../trust/suspension';
 import { catchUp } from './deadlines';
 import { tellAbout } from './news';
-import { startReturn } from './returns';
+import { requestReturn } from './returns';
 import { asParty, takeStep } from './steps';
 import { applyEvent, type EventDetails } from './transition';
 
-function checkRoomForStatement({ statements }: Dispute, by: Statement['by']) {
+function checkStatementLimit({ statements }: Dispute, by: Statement['by']) {
   if (statements.filter((statement) => statement.by === by).length >= MAX_STATEMENTS_PER_SIDE) {
     throw new Refusal('too_many_statements', { max: MAX_STATEMENTS_PER_SIDE });
   }
 }
 
-/** An order that went back to `paid` can be disputed again. What was said before stays. */
-function carryOver(earlier: Dispute | undefined): Statement[] {
+/** An order that went back to `paid` can be disputed again, and keeps the earlier statements. */
+async function readEarlierStatements(tx: Tx, order: Order): Promise<Statement[]> {
+  const earlier = await tx.find('disputes', order.id);
   if (!earlier) return [];
-  checkRoomForStatement(earlier, 'buyer');
+  // The limit bounds repeated disputes before shipping. A shipped order can be disputed only once.
+  if (!order.shippedAt) checkStatementLimit(earlier, 'buyer');
   const { note, photoKeys, createdAt, statements } = earlier;
   const claim: Statement = {
     id: String(createdAt.getTime()),
@@ -55,7 +57,7 @@ export const dispute: Handler<'orders', 'dispute'> = (ctx, user, { orderId, ...c
       sellerId,
       title: listing.title,
       total,
-      statements: carryOver(await tx.find('disputes', orderId)),
+      statements: await readEarlierStatements(tx, order),
       state: 'open',
       ruling: null,
       createdAt: tx.now,
@@ -63,23 +65,27 @@ export const dispute: Handler<'orders', 'dispute'> = (ctx, user, { orderId, ...c
     });
   });
 
-export const addStatement: Handler<'orders', 'addStatement'> = (ctx, user, { orderId, ...words }) =>
+export const addStatement: Handler<'orders', 'addStatement'> = (
+  ctx,
+  user,
+  { orderId, ...statement },
+) =>
   asParty(ctx, user, orderId, async (tx, order, side) => {
-    requireOwnPhotos(user, words.photoKeys);
+    requireOwnPhotos(user, statement.photoKeys);
     const current = await tx.get('disputes', orderId);
-    if (current.statements.some(({ id }) => id === words.id)) return;
+    if (current.statements.some(({ id }) => id === statement.id)) return;
     if (current.state !== 'open') throw new Refusal('order_moved_on');
-    checkRoomForStatement(current, side);
+    checkStatementLimit(current, side);
 
     tx.update('disputes', orderId, {
-      statements: [...current.statements, { ...words, by: side, createdAt: tx.now }],
+      statements: [...current.statements, { ...statement, by: side, createdAt: tx.now }],
     });
     const reader = side === 'buyer' ? order.sellerId : order.buyerId;
     tellAbout(tx, order, reader, 'dispute_statement', current.statements.length);
   });
 
 /** Ends a dispute with no refund. An order that was never shipped goes back to its seller, unless they are banned. */
-async function release(tx: Tx, order: Order, by: Actor, details?: EventDetails) {
+async function releaseDispute(tx: Tx, order: Order, by: Actor, details?: EventDetails) {
   await takeStep(tx, order, by, ['release', 'resume'], details);
   const resumes = order.state === 'disputed' && !order.shippedAt;
   if (resumes && (await tx.find('suspensions', order.sellerId)))
@@ -87,7 +93,7 @@ async function release(tx: Tx, order: Order, by: Actor, details?: EventDetails) 
 }
 
 export const withdrawDispute: Handler<'orders', 'withdrawDispute'> = (ctx, user, { orderId }) =>
-  asParty(ctx, user, orderId, release);
+  asParty(ctx, user, orderId, releaseDispute);
 
 export const resolveDispute: Handler<'admin', 'resolveDispute'> = async (
   ctx,
@@ -107,15 +113,11 @@ export const resolveDispute: Handler<'admin', 'resolveDispute'> = async (
     const ruling: Ruling = { by: 'operator', reason, upheld };
     const details = { note: reason, ruling };
 
-    if (outcome === 'release') return release(tx, order, 'operator', details);
+    if (outcome === 'release') return releaseDispute(tx, order, 'operator', details);
 
     const isRepeat = order.state !== 'disputed' || (returnFirst && order.itemReturn !== null);
     const wasSuspendedAtReturn = order.itemReturn?.ruling.upheld === 'counterfeit';
-    if (returnFirst)
-      await takeStep(tx, order, 'operator', ['ask_return'], {
-        note: reason,
-        changes: startReturn(ruling, null, tx.now),
-      });
+    if (returnFirst) await requestReturn(tx, order, ruling, null);
     else await takeStep(tx, order, 'operator', ['refund'], details);
 
     if (upheld === 'counterfeit' && !isRepeat && !wasSuspendedAtReturn)

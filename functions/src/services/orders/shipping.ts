@@ -25,12 +25,13 @@ export const ship: Handler<'orders', 'ship'> = (ctx, user, { orderId, ...parcel 
   });
 
 /** The parcel that an order waits for, and the event that its delivery brings. */
-function awaitedParcel(
+function findAwaitedParcel(
   order: Order,
 ): { parcel: Parcel; event: 'deliver' | 'receive_return' } | null {
   const { itemReturn, carrier, trackingNo, state } = order;
-  if (state === 'disputed' && itemReturn?.parcel)
+  if (state === 'disputed' && itemReturn?.parcel && !itemReturn.needsManualReceipt) {
     return { parcel: itemReturn.parcel, event: 'receive_return' };
+  }
   return state === 'shipped' && carrier && trackingNo
     ? { parcel: { carrier, trackingNo }, event: 'deliver' }
     : null;
@@ -46,7 +47,7 @@ export const parcelSweep: Sweep = {
     lane: 'bulk',
     async run(ctx, { id }) {
       const stored = await ctx.db.find('orders', id);
-      const awaited = stored && awaitedParcel(stored);
+      const awaited = stored && findAwaitedParcel(stored);
       if (!awaited || (await ctx.carriers?.lookUp(awaited.parcel)) !== 'delivered') return;
 
       await transact(ctx, async (tx) => {

@@ -1,6 +1,5 @@
 import {
   allows,
-  hasHappened,
   Refusal,
   sideOf,
   TRANSITIONS,
@@ -28,7 +27,10 @@ export async function asParty<T>(
   return transact(ctx, async (tx) => change(tx, await tx.get('orders', orderId), side));
 }
 
-/** Applies the first of these events that the table allows. If one has happened already, this is a repeat, and succeeds. */
+/**
+ * Applies the first of `events` that the table allows. If one is in the timeline already, the call
+ * is a repeat and succeeds, unless it was another actor's and `details` would be discarded.
+ */
 export async function takeStep(
   tx: Tx,
   order: Order,
@@ -39,8 +41,14 @@ export async function takeStep(
   if (!events.some((event) => TRANSITIONS[event].by.includes(by))) throw new Refusal('not_allowed');
 
   const event = events.find((candidate) => allows(order, candidate, by, tx.now));
-  if (event) await applyEvent(tx, order, event, by, details);
-  else if (!events.some((past) => hasHappened(order, past))) throw new Refusal('order_moved_on');
+  if (event) {
+    await applyEvent(tx, order, event, by, details);
+    return;
+  }
+  const isRepeat = order.timeline
+    .filter((entry) => events.some((candidate) => candidate === entry.event))
+    .some((entry) => entry.by === by || !details);
+  if (!isRepeat) throw new Refusal('order_moved_on');
 }
 
 /** The handler of an action that is nothing but a step. */
