@@ -1,5 +1,5 @@
 import { DECLINE_MESSAGE } from '@danchu/dev/src/standIns/gateway/gateway';
-import { DAY, HOLD_TIME } from '@danchu/domain';
+import { DAY, HOLD_TIME, MINUTE } from '@danchu/domain';
 import { expect, test } from 'vitest';
 import { amountsMoved, balances, stateOf } from '../support/books';
 import { createCoupon, createPromotion } from '../support/promotions';
@@ -69,6 +69,17 @@ test('a coupon comes back when its hold lapses or its order is refunded, and end
   expect(await refusalOf(shop.order('paid', { buyer, couponId }))).toEqual({
     code: 'coupon_unusable',
   });
+});
+
+test('a coupon locked by an expired hold is usable before the sweep runs', async () => {
+  const { shop, buyer, couponId, tapPay } = await buyerWithCoupon({ value: 5_000 });
+  await tapPay(await shop.order('pending_payment', { buyer }));
+  shop.clock.advance(HOLD_TIME - MINUTE);
+  const { orderId } = await shop.order('pending_payment', { buyer });
+  shop.clock.advance(MINUTE);
+
+  await tapPay({ orderId });
+  expect((await shop.get('coupons', couponId)).lockedOrderId).toBe(orderId);
 });
 
 test('a total of 0 skips the gateway, and the seller is paid in full', async () => {

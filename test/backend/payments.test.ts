@@ -63,6 +63,13 @@ test('Pay tapped twice, or on two devices, leads to the same payment', async () 
   expect(amountsMoved(shop).charges).toEqual([53_000]);
 });
 
+test('Pay reuses an earlier open attempt when the total changes back', async () => {
+  const { shop, buyer, payUrl, tapPay } = await atThePayPage();
+  await tapPay({ couponId: await createCoupon(shop, buyer, { value: 5_000 }) });
+
+  expect(await tapPay()).toEqual({ payUrl });
+});
+
 test('of two different attempts that are both paid, the outdated one goes back', async () => {
   const { shop, orderId, buyer, payUrl, tapPay } = await atThePayPage();
   const cheaper = await tapPay({ couponId: await createCoupon(shop, buyer, { value: 5_000 }) });

@@ -42,6 +42,29 @@ test('it lists a wrong amount, and what only one side has', async () => {
   );
 });
 
+test('it lists a refund that the gateway repeated on another day', async () => {
+  const shop = openShop();
+  const [operator] = await Promise.all([shop.operator(), shop.order('refunded')]);
+  await shop.settle();
+  const { movements } = shop.gateway.records;
+  movements.push({ ...movements.at(-1), day: '2026-05-12' });
+
+  await operator.call('admin', 'reconcile', { day: '2026-05-12' });
+  expect((await shop.get('reconciliations', '2026-05-12')).differences).toMatchObject([
+    { kind: 'refund', inLedger: 53_000, atGateway: 106_000 },
+  ]);
+});
+
+test('a charge that is booked the day after it moved is no difference on either day', async () => {
+  const shop = openShop();
+  const [operator] = await Promise.all([shop.operator(), shop.order('paid')]);
+  shop.gateway.records.movements[0].day = '2026-05-10';
+
+  for (const day of ['2026-05-10', '2026-05-11']) {
+    expect(await operator.call('admin', 'reconcile', { day })).toEqual({ differenceCount: 0 });
+  }
+});
+
 test('it refunds a charge that came with no webhook, long after anyone was asking', async () => {
   const shop = openShop();
   const { orderId, buyer } = await shop.order('pending_payment');

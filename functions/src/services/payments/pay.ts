@@ -22,23 +22,25 @@ import { asParty, takeStep } from '../orders/steps';
 import { applyEvent } from '../orders/transition';
 import { refuseAsUnavailable } from './gatewayErrors';
 import { book } from './ledger';
-import { askGatewayAbout, watchPaymentJob } from './settle';
+import { askGatewayAbout, queryOpenPayments, watchPaymentJob } from './settle';
 
-/** The open attempt for this total, or a new one. */
-async function attemptFor(tx: Tx, order: Purchase, amount: number): Promise<Payment> {
-  const current = order.paymentId && (await tx.find('payments', order.paymentId));
-  if (current && current.state === 'open' && current.amount === amount) return current;
+async function findOrCreatePayment(tx: Tx, order: Purchase, amount: number): Promise<Payment> {
+  const openPayments = order.paymentId ? await tx.list(queryOpenPayments(tx.db, order.id)) : [];
+  const existing = openPayments.find((payment) => payment.amount === amount);
+  if (existing) return existing;
 
   const id = tx.db.newId();
-  const untouched = { payUrl: null, charged: 0, refund: null, refusedRefunds: 0 };
   const payment: Payment = {
-    ...untouched,
     id,
     orderId: order.id,
     buyerId: order.buyerId,
     title: order.listing.title,
     amount,
     state: 'open',
+    payUrl: null,
+    charged: 0,
+    refund: null,
+    refusedRefunds: 0,
     createdAt: tx.now,
   };
   tx.create('payments', id, payment);
@@ -46,8 +48,17 @@ async function attemptFor(tx: Tx, order: Purchase, amount: number): Promise<Paym
   return payment;
 }
 
-/** Fixes the address, coupon and total, and records the attempt before the gateway hears of it. */
-const fixTerms = (
+/** Releases `couponId` if it is locked by another order whose hold has expired. */
+async function releaseExpiredCouponLock(
+  ctx: Context,
+  { orderId, couponId }: Input<'orders', 'pay'>,
+) {
+  const lockedOrderId = couponId && (await ctx.db.find('coupons', couponId))?.lockedOrderId;
+  if (lockedOrderId && lockedOrderId !== orderId) await catchUp(ctx, lockedOrderId);
+}
+
+/** Stores the address, coupon and total, and records the attempt before the gateway is called. */
+const preparePayment = (
   ctx: Context,
   buyer: User,
   { orderId, address, couponId }: Input<'orders', 'pay'>,
@@ -79,19 +90,21 @@ const fixTerms = (
 
     // With no gateway this refuses here, before a coupon is locked.
     gatewayOf(ctx);
-    const payment = await attemptFor(tx, order, sums.total);
+    const payment = await findOrCreatePayment(tx, order, sums.total);
     tx.update('orders', orderId, { ...terms, paymentId: payment.id });
     return payment;
   });
 
 /** The gateway must never send a buyer to an address of someone else's choosing. */
-function safeReturnUrl(
+function resolveReturnUrl(
   { webUrl, appLinkPrefixes }: Context,
-  asked: string | null,
+  requestedUrl: string | null,
   orderId: string,
 ) {
-  const isOurs = [`${webUrl}/`, ...appLinkPrefixes].some((prefix) => asked?.startsWith(prefix));
-  return asked && isOurs ? asked : webUrl + paths.order(orderId);
+  const isAppLink = [`${webUrl}/`, ...appLinkPrefixes].some((prefix) =>
+    requestedUrl?.startsWith(prefix),
+  );
+  return requestedUrl && isAppLink ? requestedUrl : webUrl + paths.order(orderId);
 }
 
 export const checkPayment: Handler<'orders', 'checkPayment'> = async (ctx, buyer, { orderId }) => {
@@ -104,15 +117,16 @@ export const checkPayment: Handler<'orders', 'checkPayment'> = async (ctx, buyer
 export const pay: Handler<'orders', 'pay'> = async (ctx, buyer, input) => {
   // An earlier attempt may have been paid, with its webhook still on the way.
   await checkPayment(ctx, buyer, input);
+  await releaseExpiredCouponLock(ctx, input);
 
-  const payment = await fixTerms(ctx, buyer, input);
+  const payment = await preparePayment(ctx, buyer, input);
   if (payment === 'withdrawn') throw new Refusal('item_unavailable');
   if (payment === 'paid') return { payUrl: null };
   if (payment.payUrl) return { payUrl: payment.payUrl };
 
   const { id, orderId, amount, title } = payment;
   const locale = (await ctx.db.find('accounts', buyer.id))?.locale ?? 'ko';
-  const returnUrl = safeReturnUrl(ctx, input.returnUrl, orderId);
+  const returnUrl = resolveReturnUrl(ctx, input.returnUrl, orderId);
   const { payUrl } = await gatewayOf(ctx)
     .checkout({ id, orderId, amount, title, locale, returnUrl })
     .catch(refuseAsUnavailable(ctx));

@@ -8,6 +8,7 @@ import {
   type Purchase,
 } from '@danchu/domain';
 import { gatewayOf, type Context } from '../../core/context';
+import type { Database } from '../../core/database';
 import { transact, type Tx } from '../../core/transaction';
 import type { PaymentStatus, Webhook } from '../../integrations/paymentGateway';
 import type { JobKind } from '../../workers/jobs';
@@ -19,30 +20,33 @@ import { returnSurplus } from './refund';
 type Charge = Extract<PaymentStatus, { amount: number }>;
 
 const WATCH_TIME = 7 * DAY;
-const OUR_ID = /^[A-Za-z0-9]{1,40}$/;
+const PAYMENT_ID_PATTERN = /^[A-Za-z0-9]{1,40}$/;
+
+export const queryOpenPayments = (db: Database, orderId: string) =>
+  db.collection('payments').where('orderId', '==', orderId).where('state', '==', 'open');
 
 const isCharged = ({ state }: Payment) => state === 'accepted' || state === 'surplus';
 
-const awaits = (order: Order | undefined, charge: Charge): order is Purchase =>
+const expectsCharge = (order: Order | undefined, charge: Charge): order is Purchase =>
   order?.state === 'pending_payment' &&
   charge.orderId === order.id &&
   charge.amount === order.total;
 
-/** The gateway's word on a payment. One that needs our confirmation gets it only if its order still wants it. */
-async function statusOf(
+/** The payment's status at the gateway. An authorized one is confirmed only if its order expects it. */
+async function fetchStatus(
   ctx: Context,
   { id, orderId, amount }: Payment,
 ): Promise<PaymentStatus | null> {
   const gateway = gatewayOf(ctx);
   const status = await gateway.findPayment(id);
   if (status?.state !== 'authorized') return status;
-  return awaits(await ctx.db.find('orders', orderId), status)
+  return expectsCharge(await ctx.db.find('orders', orderId), status)
     ? gateway.confirm({ id, orderId, amount })
     : status;
 }
 
 async function recordCharge(tx: Tx, payment: Payment, order: Order, charge: Charge) {
-  if (!awaits(order, charge)) return returnSurplus(tx, payment, charge.amount);
+  if (!expectsCharge(order, charge)) return returnSurplus(tx, payment, charge.amount);
   if (await isWithdrawn(tx, order)) {
     await applyEvent(tx, order, 'withdraw_item', 'system');
     return returnSurplus(tx, payment, charge.amount);
@@ -63,8 +67,8 @@ async function recordDecline(tx: Tx, payment: Payment, order: Order, message: st
   if (isCurrentAttempt) await applyEvent(tx, order, 'decline', 'gateway', { note: message });
 }
 
-/** Acts on the gateway's word, once however often it is heard. False while the payment is undecided. */
-async function record(
+/** Applies `status` idempotently. Returns false while the payment is undecided. */
+async function recordStatus(
   ctx: Context,
   { id, orderId }: Payment,
   status: PaymentStatus | null,
@@ -83,20 +87,16 @@ async function record(
 
 /** Asks the gateway about one of our payments and acts on the answer. Gives the payment back while it is undecided. */
 export async function settlePayment(ctx: Context, paymentId: string): Promise<Payment | null> {
-  const payment = OUR_ID.test(paymentId) && (await ctx.db.find('payments', paymentId));
+  const payment = PAYMENT_ID_PATTERN.test(paymentId) && (await ctx.db.find('payments', paymentId));
   if (!payment || isCharged(payment)) return null;
-  return (await record(ctx, payment, await statusOf(ctx, payment))) ? null : payment;
+  return (await recordStatus(ctx, payment, await fetchStatus(ctx, payment))) ? null : payment;
 }
 
 /** Settles an unpaid order's attempts, and says whether it had any. With no answer it goes on: the watch keeps asking. */
 export async function askGatewayAbout(ctx: Context, order: Order): Promise<boolean> {
   if (order.state !== 'pending_payment' || !order.paymentId) return false;
-  const attempts = ctx.db
-    .collection('payments')
-    .where('orderId', '==', order.id)
-    .where('state', '==', 'open');
-  for (const payment of await ctx.db.list(attempts)) {
-    await record(ctx, payment, await statusOf(ctx, payment).catch(() => null));
+  for (const payment of await ctx.db.list(queryOpenPayments(ctx.db, order.id))) {
+    await recordStatus(ctx, payment, await fetchStatus(ctx, payment).catch(() => null));
   }
   return true;
 }
