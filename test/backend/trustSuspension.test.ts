@@ -5,7 +5,7 @@ import { suspendSeller } from '@danchu/functions/services/trust/suspension';
 import { runJob } from '@danchu/functions/workers/runJob';
 import { expect, test } from 'vitest';
 import type { Member } from '../support/marketplace';
-import { ADDRESS } from '../support/samples';
+import { ADDRESS, newBankAccount } from '../support/samples';
 import { openShop, refusalOf, type Shop } from '../support/shop';
 
 const decide = (operator: Member, { id: sellerId }: Member, outcome: 'reinstate' | 'ban') =>
@@ -135,4 +135,17 @@ test('buyers with open orders are warned once, and a ban refunds only what is un
   for (const { buyer } of [unshipped, shipped]) {
     expect(shop.mailsTo(buyer).filter(({ subject }) => subject.includes('정지'))).toHaveLength(1);
   }
+});
+
+test('a suspended seller cannot free their bank account for a new member by replacing it', async () => {
+  const shop = openShop();
+  const [seller, newMember] = await shop.members(2);
+  const bankAccount = newBankAccount();
+  await seller.call('account', 'saveBankAccount', bankAccount);
+  await suspend(shop, seller);
+  await seller.call('account', 'saveBankAccount', newBankAccount());
+
+  expect(await refusalOf(newMember.call('account', 'saveBankAccount', bankAccount))).toEqual({
+    code: 'bank_account_taken',
+  });
 });

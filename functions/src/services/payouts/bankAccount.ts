@@ -20,7 +20,7 @@ export const resumePayoutsJob: JobKind<{ sellerId: string }> = {
 
 export const saveBankAccount: Handler<'account', 'saveBankAccount'> = async (
   ctx,
-  { id: userId },
+  { id: userId, record },
   claim,
 ) => {
   const verified = await gatewayOf(ctx).checkAccountHolder(claim).catch(refuseAsUnavailable(ctx));
@@ -47,7 +47,8 @@ export const saveBankAccount: Handler<'account', 'saveBankAccount'> = async (
     enqueue(tx, resumePayoutsJob, userId, { sellerId: userId });
 
     if (earlier && earlier.fingerprint !== fingerprint) {
-      tx.delete('bankClaims', earlier.fingerprint);
+      // A suspended seller keeps the claim, so that they cannot reuse the account as a new member.
+      if (!record.suspended) tx.delete('bankClaims', earlier.fingerprint);
       const payload = { bankCode, lastDigits: accountNumber.slice(-4) };
       notify(tx, userId, { type: 'bank_account_changed', payload }, tx.db.newId());
     }
