@@ -1,6 +1,7 @@
 import { after, before, DAY, HOUR, MARKET_LENGTH, MAX_MARKET_PIECES } from '@danchu/domain';
 import { forgetMember } from '@danchu/functions/services/markets/forget';
-import { describe, expect, test } from 'vitest';
+import { Transaction } from 'firebase-admin/firestore';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { announcedMarket, draftMarket } from '../support/markets';
 import { unique } from '../support/samples';
 import { OPENING_TIME, openShop, refusalOf } from '../support/shop';
@@ -55,6 +56,24 @@ describe('making a market', () => {
     await seller.call('wardrobes', 'announceMarket', { marketId });
     expect(await shop.all('items', { marketId, listed: true })).toHaveLength(200);
   });
+
+  // The emulator does not count index entries towards the 10 MiB limit on a transaction.
+  test.each(['announceMarket', 'dissolveMarket'] as const)(
+    '%s writes listedAt, which rewrites the search index, outside its transaction',
+    async (action) => {
+      const shop = openShop();
+      const { seller, marketId, pieces } = await draftMarket(shop, { opensAt, pieces: [{}] });
+      const updateSpy = vi.spyOn(Transaction.prototype, 'update');
+      onTestFinished(() => updateSpy.mockRestore());
+
+      shop.clock.advance(HOUR);
+      await seller.call('wardrobes', action, { marketId });
+      const updatedFields = updateSpy.mock.calls.flatMap(([, fields]) => Object.keys(fields));
+      expect(updatedFields).toContain('listed');
+      expect(updatedFields).not.toContain('listedAt');
+      expect((await shop.get('items', pieces[0].id)).listedAt).toEqual(shop.clock.now());
+    },
+  );
 
   test('only its owner, an influencer, can touch it', async () => {
     const shop = openShop();

@@ -1,4 +1,4 @@
-import type { Item, ItemState, Listing } from './documents';
+import type { HideReason, Item, ItemState, Listing } from './documents';
 
 type Causes = Pick<Item, 'hiddenFor' | 'liveOrder'>;
 
@@ -14,6 +14,12 @@ export function availability(item: Causes, change: Partial<Causes> = {}) {
   const causes = { hiddenFor: [...new Set(hiddenFor)], liveOrder };
   return { ...causes, state: stateOf(causes), listed: hiddenFor.length === 0 };
 }
+
+export const addHideReason = (item: Causes, reason: HideReason) =>
+  availability(item, { hiddenFor: [...item.hiddenFor, reason] });
+
+export const removeHideReason = (item: Causes, reason: HideReason) =>
+  availability(item, { hiddenFor: item.hiddenFor.filter((other) => other !== reason) });
 
 export const isAwaitingMarket = (item: Pick<Item, 'opensAt'>, now: Date): boolean =>
   item.opensAt !== null && now < item.opensAt;

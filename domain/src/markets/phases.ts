@@ -1,4 +1,4 @@
-import { availability } from '../items/availability';
+import { removeHideReason } from '../items/availability';
 import type { Item } from '../items/documents';
 import { after, DAY, MINUTE } from '../time';
 import type { Market } from './documents';
@@ -25,5 +25,4 @@ export const hasMarketOpened = (market: Pick<Market, 'state' | 'opensAt'>, now: 
   market.state === 'announced' && now >= market.opensAt;
 
 /** A piece's availability once its market no longer hides it. */
-export const outOfDraft = (piece: Item) =>
-  availability(piece, { hiddenFor: piece.hiddenFor.filter((why) => why !== 'market_draft') });
+export const outOfDraft = (piece: Item) => removeHideReason(piece, 'market_draft');
