@@ -78,6 +78,7 @@ export function PagedList<T extends { id: string }>({
       ListHeaderComponent={
         header ? <View style={[styles.cell, styles.header]}>{header}</View> : null
       }
+      ListFooterComponentStyle={styles.footerContainer}
       ListFooterComponent={
         <View style={[styles.cell, styles.footer]}>
           <ReadView read={pages} skeleton={skeleton} empty={pages.hasMore ? null : empty}>
@@ -93,8 +94,10 @@ export function PagedList<T extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.gutter - HALF_COLUMN_GAP },
+  content: { flexGrow: 1, paddingHorizontal: space.gutter - HALF_COLUMN_GAP },
   cell: { paddingHorizontal: HALF_COLUMN_GAP },
   header: { gap: space.lg, paddingBottom: space.lg },
-  footer: { gap: space.lg, paddingBottom: space.xxl },
+  // The footer fills the remaining height, which centres the loading, empty and failed states.
+  footerContainer: { flexGrow: 1 },
+  footer: { flexGrow: 1, gap: space.lg, paddingBottom: space.xxl },
 });
