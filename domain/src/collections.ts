@@ -8,6 +8,7 @@ import type { NoticeCollections } from './notices';
 import type { OperationCollections } from './operations';
 import type { OrderCollections } from './orders';
 import type { PromotionCollections } from './promotions';
+import type { SearchCollections } from './search';
 import type { TrustCollections } from './trust';
 import type { WardrobeCollections } from './wardrobes';
 
@@ -22,6 +23,7 @@ export type Collections = AccountCollections &
   OperationCollections &
   OrderCollections &
   PromotionCollections &
+  SearchCollections &
   TrustCollections &
   WardrobeCollections;
 

@@ -68,9 +68,11 @@ describe('making a market', () => {
 
       shop.clock.advance(HOUR);
       await seller.call('wardrobes', action, { marketId });
-      const updatedFields = updateSpy.mock.calls.flatMap(([, fields]) => Object.keys(fields));
-      expect(updatedFields).toContain('listed');
-      expect(updatedFields).not.toContain('listedAt');
+      const { calls, contexts } = updateSpy.mock;
+      const findTransaction = (field: string) =>
+        contexts[calls.findIndex(([, fields]) => field in fields)];
+      expect(findTransaction('listed')).toBeInstanceOf(Transaction);
+      expect(findTransaction('listedAt')).not.toBe(findTransaction('listed'));
       expect((await shop.get('items', pieces[0].id)).listedAt).toEqual(shop.clock.now());
     },
   );

@@ -37,6 +37,7 @@ const ACCESS = [
   ['items', 'hidden', { sellerId: 'owner', listed: false }, BOTH, BOTH],
   ['likes', 'owner_i1', mine, OWNER, OWNER],
   ['likeLists', 'owner', mine, OWNER, NO_ONE],
+  ['searchEntries', 'newest:i1', { listed: true }, NO_ONE, NO_ONE],
   ['follows', 'owner_stranger', { followerId: 'owner', influencerId: 'stranger' }, OWNER, OWNER],
   ['followerHistory', 'owner', { id: 'owner' }, OWNER, NO_ONE],
   ['quietWindows', 'owner', mine, NO_ONE, NO_ONE],

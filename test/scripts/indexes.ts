@@ -7,7 +7,8 @@ async function main() {
   const queries = await readIndexUsage();
   if (queries.length === 0) throw new Error('Run the backend or browser tests first.');
 
-  const requiredFields = findRequiredExemptFields(queries, fieldOverrides);
+  const exemptions = fieldOverrides.filter((override) => override.indexes.length === 0);
+  const requiredFields = findRequiredExemptFields(queries, exemptions);
   if (requiredFields.length > 0) {
     throw new Error(`fieldOverrides exempts queried fields: ${requiredFields.join(', ')}`);
   }

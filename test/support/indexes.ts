@@ -16,7 +16,7 @@ export interface Index {
  * a range of. A field that is not named here counts as sorted, which at worst costs an index.
  */
 const MATCHED_ONLY =
-  /(Id|Key)$|^search\.|^(active|awaitsAccount|category|condition|featured|hasCompletedOrder|joinedAfter|kind|lane|listed|muted|read|role|socialHandle|state|topic|type|waitsOn|wasPaid|won)$/;
+  /(Id|Key)$|^(search|terms)\.|^(active|awaitsAccount|category|condition|featured|hasCompletedOrder|isUnsold|joinedAfter|kind|lane|listed|muted|read|role|socialHandle|state|topic|type|waitsOn|wasPaid|won)$/;
 
 const keyOf = (...fields: Field[]) =>
   fields.map(({ fieldPath, order, arrayConfig }) => `${fieldPath} ${order ?? arrayConfig}`).join();
@@ -27,12 +27,14 @@ function withoutImpliedName(fields: Field[]): Field[] {
   return fields.filter((field) => keyOf(field) !== keyOf(implied));
 }
 
+const unquotePath = (fieldPath: string) => fieldPath.replaceAll('`', '');
+
 /** The emulator lists the matched fields first, by the alphabet. */
 function partsOf(query: Index) {
   const fields = withoutImpliedName(query.fields);
   const isMatched = ({ fieldPath, order, arrayConfig }: Field, position: number) =>
     (arrayConfig || (order === 'ASCENDING' && MATCHED_ONLY.test(fieldPath))) &&
-    fieldPath > (fields[position - 1]?.fieldPath ?? '');
+    unquotePath(fieldPath) > unquotePath(fields[position - 1]?.fieldPath ?? '');
   const firstSorted = fields.findIndex((field, position) => !isMatched(field, position));
   const split = firstSorted < 0 ? fields.length : firstSorted;
   return { matched: fields.slice(0, split), sorted: fields.slice(split) };

@@ -11,6 +11,7 @@ import {
   type Role,
 } from '@danchu/domain';
 import type { Database } from '@danchu/functions/core/database';
+import { buildSearchEntries } from '@danchu/functions/services/search/entries';
 import type { Auth } from 'firebase-admin/auth';
 import { ADDRESS, LISTING, newBankAccount, newParcel, unique } from './samples';
 
@@ -169,6 +170,12 @@ export abstract class Marketplace {
       }
       await batch.commit();
     }
+  }
+
+  /** Also stores the items' search entries, without which a search for several words misses them. */
+  async insertSearchableItems(items: Item[]) {
+    await this.insert('items', items);
+    await this.insert('searchEntries', items.flatMap(buildSearchEntries));
   }
 
   /** Copies of one real member, with no Auth user or nickname claim of their own. */

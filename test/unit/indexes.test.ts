@@ -15,6 +15,7 @@ const index = (fields: string) => ({
 
 test.each([
   ['equalities alone need none', 'sellerId state __name__', [], []],
+  ['equalities on quoted map keys need none', 'terms.cdg terms.`울` __name__', [], []],
   ['an equality and a range need one', 'lane runAt __name__', [], ['lane runAt']],
   ['a sort is told by its place, whatever its name', 'state kind __name__', [], ['state kind']],
   ['the direction matters', 'listed -price -__name__', ['listed price'], ['listed -price']],

@@ -33,11 +33,35 @@ export function brandKeyOf(typed: string): string {
   return BY_SPELLING.get(folded)?.key ?? (folded || typed);
 }
 
+/** The `x` of a collaboration, as in 나이키x사카이. */
+const COLLABORATION_MARK = /(?<=[가-힣])x(?=[가-힣])/;
+
+/** Two or more characters, or 백 or 티. Any other single character is part of a name, as in 아미리. */
+const WORD_AFTER_BRAND = /^(.{2,}|백|티)$/u;
+
+/** Longest first. Only Korean is commonly typed without spaces. */
+const KOREAN_SPELLINGS = BRANDS.flatMap(({ spellings }) => spellings)
+  .filter((spelling) => /[가-힣]$/.test(spelling))
+  .sort((a, b) => b.length - a.length);
+
+function splitBrandPrefix(word: string): string[] {
+  const prefix = KOREAN_SPELLINGS.find((spelling) => word.startsWith(spelling));
+  if (!prefix) return [word];
+  const remainder = word.slice(prefix.length);
+  return WORD_AFTER_BRAND.test(remainder) ? [prefix, remainder] : [word];
+}
+
+/** The folded words of a query or a title, with a leading brand split off: 구찌가방 is 구찌 and 가방. */
+export const splitSearchWords = (text: string): string[] =>
+  foldWords(text)
+    .flatMap((word) => word.split(COLLABORATION_MARK))
+    .flatMap(splitBrandPrefix);
+
 const MAX_WORDS_IN_NAME = 4;
 
 /** Only full names in whole words count: a 폴로 shirt need not be Ralph Lauren's, nor is 라코스테 코스. */
 function brandsInTitle(title: string): Brand[] {
-  const words = foldWords(title);
+  const words = splitSearchWords(title);
   return words.flatMap((_, start) =>
     words
       .slice(start, start + MAX_WORDS_IN_NAME)
@@ -51,14 +75,6 @@ export function brandSpellingsOf({ title, brand }: Pick<Listing, 'title' | 'bran
   const listed = [BY_SPELLING.get(typed), ...brandsInTitle(title)];
   return [...new Set([typed, ...listed.flatMap((known) => known?.spellings ?? [])])];
 }
-
-/** As in 라코스테, 폴로 셔츠, 코치 자켓 and any Latin word. */
-const turnsUpByChance = (spelling: string) => /^(\w{1,3}|코스|폴로|polo|코치|스톤)$/.test(spelling);
-
-/** Each brand's key, with the spellings that point to it even from inside a word. */
-export const BRAND_WORDS: Readonly<Record<string, readonly string[]>> = Object.fromEntries(
-  BRANDS.map(({ key, spellings }) => [key, spellings.filter((text) => !turnsUpByChance(text))]),
-);
 
 /** Listed brands for what is typed so far: those that start with it, then those that contain it. */
 export function suggestBrands(typed: string, limit = 6): Brand[] {

@@ -12,7 +12,7 @@ export type SearchSort = (typeof SEARCH_SORTS)[number];
 
 export const MAX_SEARCH_LENGTH = 100;
 export const SEARCH_PAGE_SIZE = 20;
-/** The most documents that one call examines. */
+/** The most items that one call examines. */
 export const SEARCH_READ_CAP = 100;
 
 /** `<listedAt in milliseconds>:<price>:<item id>` */

@@ -1,21 +1,14 @@
 import type { Listing } from '../items/documents';
-import { BRAND_WORDS, brandSpellingsOf } from './brands';
+import { brandSpellingsOf } from './brands';
 import { foldText } from './fold';
-import { GARMENT_WORDS, SYNONYMS } from './vocabulary';
+import { IMPLIED_WORDS, SYNONYMS } from './vocabulary';
 
 /** Raise it with any change to folding, brands, sizes or vocabulary: a sweep then renews stored keys. */
-export const SEARCH_VERSION = 1;
+export const SEARCH_VERSION = 2;
 
 export const MAX_GRAM_LENGTH = 3;
 
-/** Firestore takes one gram a query. These let it match a brand and a garment beside that gram. */
-export const SEARCH_FACETS = { brand: BRAND_WORDS, garment: GARMENT_WORDS };
-export type SearchFacet = keyof typeof SEARCH_FACETS;
-
-/** A facet's value when the text names more than one of its entries. */
-export const SEVERAL_NAMED = '*';
-
-export interface SearchKeys extends Record<SearchFacet, string | null> {
+export interface SearchKeys {
   grams: string[];
   version: number;
 }
@@ -38,13 +31,18 @@ function titleSpellingsOf(title: string): string[] {
   return [...spellings];
 }
 
-/** Only listings are respelled, never queries, so that any part of a title as written finds it. */
-const spellingsOf = (listing: Searched): string[] => [
-  ...titleSpellingsOf(listing.title),
-  ...brandSpellingsOf(listing),
-];
-
 const appearsIn = (texts: string[]) => (word: string) => texts.some((text) => text.includes(word));
+
+const listImpliedWords = (titleSpellings: string[]): string[] =>
+  Object.entries(IMPLIED_WORDS)
+    .filter(([, titleWords]) => titleWords.some(appearsIn(titleSpellings)))
+    .flatMap(([impliedWord]) => titleSpellingsOf(impliedWord));
+
+/** Only listings are respelled, never queries, so that any part of a title as written finds it. */
+function spellingsOf(listing: Searched): string[] {
+  const titleSpellings = titleSpellingsOf(listing.title);
+  return [...titleSpellings, ...listImpliedWords(titleSpellings), ...brandSpellingsOf(listing)];
+}
 
 export function gramsOf(text: string, length: number): string[] {
   const characters = [...text];
@@ -53,26 +51,13 @@ export function gramsOf(text: string, length: number): string[] {
     .map((_, start) => characters.slice(start, start + length).join(''));
 }
 
-/** The entry of a facet that folded texts name, if any. */
-export function namedIn(texts: string[], facet: SearchFacet): string | null {
-  const [first = null, second] = Object.entries(SEARCH_FACETS[facet])
-    .filter(([, words]) => words.some(appearsIn(texts)))
-    .map(([entry]) => entry);
-  return second ? SEVERAL_NAMED : first;
-}
-
 export function searchKeysOf(listing: Searched): SearchKeys {
   const spellings = spellingsOf(listing);
   const grams = new Set<string>();
   for (let length = 1; length <= MAX_GRAM_LENGTH; length++) {
     for (const gram of spellings.flatMap((text) => gramsOf(text, length))) grams.add(gram);
   }
-  return {
-    grams: [...grams],
-    brand: namedIn(spellings, 'brand'),
-    garment: namedIn(spellings, 'garment'),
-    version: SEARCH_VERSION,
-  };
+  return { grams: [...grams], version: SEARCH_VERSION };
 }
 
 /** Every folded word appears in the title or the brand, in any of their spellings. */

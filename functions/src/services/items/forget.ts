@@ -1,9 +1,10 @@
-import { availability, hasOrder, idOf } from '@danchu/domain';
+import { addHideReason, hasOrder, idOf } from '@danchu/domain';
 import pMap from 'p-map';
 import type { Context } from '../../core/context';
 import { transact } from '../../core/transaction';
 import { likeRecount } from './likes';
 import { deleteItem } from './listings';
+import { updateItem } from './store';
 
 const CONCURRENCY = 8;
 
@@ -12,8 +13,7 @@ const retireItem = (ctx: Context, itemId: string) =>
     const item = await tx.find('items', itemId);
     if (!item) return;
     if (!hasOrder(item)) return deleteItem(tx, item);
-    const hiddenFor = [...item.hiddenFor, 'account_deleted' as const];
-    tx.update('items', itemId, availability(item, { hiddenFor }));
+    updateItem(tx, item, addHideReason(item, 'account_deleted'));
   });
 
 /** The list goes last, so that a run after a crash still knows which items to recount. */

@@ -19,6 +19,7 @@ import { placeInMarket, takeOutOfMarket } from '../markets/placement';
 import { requireGoodStanding } from '../trust/standing';
 import { announceNewItem } from '../wardrobes/newItem';
 import { dropLikesJob } from './likes';
+import { createItem, deleteItemDocument, updateItem } from './store';
 
 function requireOwner(seller: User, item: Item) {
   if (item.sellerId !== seller.id) throw new Refusal('not_allowed');
@@ -44,7 +45,7 @@ export const publish: Handler<'items', 'publish'> = (ctx, seller, { id, marketId
 
     const placement = marketId ? await placeInMarket(tx, seller, marketId, id) : {};
     const item = newItem({ id, sellerId: seller.id, ...placement }, listing, tx.now);
-    tx.create('items', id, item);
+    createItem(tx, item);
     if (!marketId) await announceNewItem(tx, seller, item);
     return { itemId: id };
   });
@@ -63,13 +64,13 @@ export const edit: Handler<'items', 'edit'> = (ctx, seller, { itemId, ...changes
       throw new Refusal('item_has_order');
     }
     checkListing(seller, edited, tx.now);
-    tx.update('items', itemId, { ...storedListing(edited), updatedAt: tx.now });
+    updateItem(tx, item, { ...storedListing(edited), updatedAt: tx.now });
   });
 
 /** Deletes an item that has no order, with its place in a market and its likes. */
 export async function deleteItem(tx: Tx, item: Item) {
   await takeOutOfMarket(tx, item);
-  tx.delete('items', item.id);
+  deleteItemDocument(tx, item);
   enqueue(tx, dropLikesJob, item.id, { itemId: item.id });
 }
 

@@ -1,5 +1,6 @@
 import { availability, type Item, type Purchase } from '@danchu/domain';
 import type { Tx } from '../../core/transaction';
+import { updateItem } from '../items/store';
 import { onHoldLapsed } from '../markets/watchers';
 
 type Change = Parameters<typeof availability>[1];
@@ -7,7 +8,7 @@ type Change = Parameters<typeof availability>[1];
 async function changeItem(tx: Tx, order: Purchase, change: (item: Item) => Change): Promise<Item> {
   const item = await tx.get('items', order.itemId);
   const fields = { ...availability(item, change(item)), updatedAt: tx.now };
-  tx.update('items', item.id, fields);
+  updateItem(tx, item, fields);
   return { ...item, ...fields };
 }
 

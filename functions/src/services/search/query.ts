@@ -1,65 +1,76 @@
-import {
-  brandKeyOf,
-  sizeKeyOf,
-  type Item,
-  type SearchPlan,
-  type SearchRequest,
-  type SearchSort,
-} from '@danchu/domain';
+import { brandKeyOf, sizeKeyOf, type Item, type SearchRequest } from '@danchu/domain';
 import { FieldPath, type Query } from 'firebase-admin/firestore';
 import type { Database } from '../../core/database';
+import { encodeEntryId, formatCursor, getEntryIdBounds, parseCursor, SORT_ORDERS } from './order';
+import { selectPriceRangeTerms } from './priceTerms';
 
-/** Every order ends in the price, so that its indexes serve a price range too. */
-const ORDERS: Record<SearchSort, { fields: ('listedAt' | 'price')[]; direction: 'asc' | 'desc' }> =
-  {
-    newest: { fields: ['listedAt', 'price'], direction: 'desc' },
-    price_asc: { fields: ['price'], direction: 'asc' },
-    price_desc: { fields: ['price'], direction: 'desc' },
-  };
+interface Candidate {
+  cursor: string;
+  /** Undefined if the item was moved or deleted after its entry was read. */
+  item: Item | undefined;
+}
 
-function filtered(items: Query<Item>, request: SearchRequest): Query<Item> {
-  const { category, brand, size, condition, minPrice, maxPrice, availableOnly } = request;
-  let query = availableOnly
-    ? items.where('state', '==', 'active')
-    : items.where('listed', '==', true);
+/** Reads up to `limit` candidates after `cursor`, in sort order. It skips no item that matches. */
+export type CandidateReader = (cursor: string | null, limit: number) => Promise<Candidate[]>;
+
+function filterByAttributes<T>(collection: Query<T>, request: SearchRequest): Query<T> {
+  const { category, brand, size, condition } = request;
+  let query = collection;
   if (category) query = query.where('category', '==', category);
   if (brand) query = query.where('brandKey', '==', brandKeyOf(brand));
   if (size) query = query.where('sizeKey', '==', sizeKeyOf(size));
   if (condition) query = query.where('condition', '==', condition);
-  if (minPrice !== null) query = query.where('price', '>=', minPrice);
-  if (maxPrice !== null) query = query.where('price', '<=', maxPrice);
   return query;
 }
 
-function applyPlan(items: Query<Item>, plan: SearchPlan | null): Query<Item> {
-  if (!plan) return items;
-  const { gram, facets } = plan;
-  return Object.entries(facets)
-    .filter(([, values]) => values.length > 0)
-    .reduce(
-      (query, [facet, values]) => query.where(`search.${facet}`, 'in', values),
-      items.where('search.grams', 'array-contains', gram),
-    );
-}
-
-/** A place in the order rather than a document, so that it outlives the item's edit or removal. */
-export const cursorAt = ({ listedAt, price, id }: Item): string =>
-  [listedAt.getTime(), price, id].join(':');
-
-/** The items after the cursor that pass every filter and the plan, in order. `plan` is null without text. */
-export function buildCandidateQuery(
+/** Costs one read for each candidate, but can match only one gram. */
+export function createItemReader(
   db: Database,
   request: SearchRequest,
-  plan: SearchPlan | null,
-): Query<Item> {
-  const { fields, direction } = ORDERS[request.sort];
-  const query = [...fields, FieldPath.documentId()].reduce<Query<Item>>(
-    (ordered, field) => ordered.orderBy(field, direction),
-    applyPlan(filtered(db.collection('items'), request), plan),
-  );
-  if (!request.cursor) return query;
+  gram: string | undefined,
+): CandidateReader {
+  const { sort, availableOnly, minPrice, maxPrice } = request;
+  const { fields, direction } = SORT_ORDERS[sort];
+  let query = filterByAttributes(db.collection('items'), request);
+  query = availableOnly ? query.where('state', '==', 'active') : query.where('listed', '==', true);
+  if (gram) query = query.where('search.grams', 'array-contains', gram);
+  if (minPrice !== null) query = query.where('price', '>=', minPrice);
+  if (maxPrice !== null) query = query.where('price', '<=', maxPrice);
+  for (const field of [...fields, FieldPath.documentId()]) query = query.orderBy(field, direction);
 
-  const [time, price, id] = request.cursor.split(':');
-  const place = { listedAt: new Date(Number(time)), price: Number(price) };
-  return query.startAfter(...fields.map((field) => place[field]), id);
+  return async (cursor, limit) => {
+    const position = cursor ? parseCursor(cursor) : null;
+    const remaining = position
+      ? query.startAfter(...fields.map((field) => position[field]), position.id)
+      : query;
+    const items = await db.list(remaining.limit(limit));
+    return items.map((item) => ({ cursor: formatCursor(item), item }));
+  };
+}
+
+/** Matches all of `grams`, but costs two reads for each candidate: its search entry and its item. */
+export function createEntryReader(
+  db: Database,
+  request: SearchRequest,
+  grams: string[],
+): CandidateReader {
+  const { sort, availableOnly, minPrice, maxPrice } = request;
+  const terms = [...grams, ...(sort === 'newest' ? selectPriceRangeTerms(minPrice, maxPrice) : [])];
+  const { lowerBound, upperBound } = getEntryIdBounds(sort, minPrice, maxPrice);
+  let query = filterByAttributes(db.collection('searchEntries'), request)
+    .where(availableOnly ? 'isUnsold' : 'listed', '==', true)
+    .orderBy(FieldPath.documentId());
+  for (const term of terms) query = query.where(new FieldPath('terms', term), '==', true);
+
+  return async (cursor, limit) => {
+    const startId = cursor ? encodeEntryId(sort, parseCursor(cursor)) : lowerBound;
+    const entries = await db.list(query.startAfter(startId).endBefore(upperBound).limit(limit));
+    const itemIds = entries.map((entry) => parseCursor(entry.cursor).id);
+    const items = await db.findAll('items', itemIds);
+    const itemsByCursor = new Map(items.map((item) => [formatCursor(item), item]));
+    return entries.map((entry) => ({
+      cursor: entry.cursor,
+      item: itemsByCursor.get(entry.cursor),
+    }));
+  };
 }

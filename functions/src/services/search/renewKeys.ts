@@ -1,8 +1,9 @@
 import { SEARCH_VERSION, storedListing } from '@danchu/domain';
 import { transact } from '../../core/transaction';
 import type { Sweep } from '../../workers/jobs';
+import { updateItem } from '../items/store';
 
-/** Brings items that were stored under older brand tables or vocabulary up to date. */
+/** Rebuilds the keys and search entries of items that were stored under an older `SEARCH_VERSION`. */
 export const renewSearchKeys: Sweep = {
   due: ({ db }) =>
     db.collection('items').where('search.version', '<', SEARCH_VERSION).orderBy('search.version'),
@@ -12,7 +13,7 @@ export const renewSearchKeys: Sweep = {
     run: (ctx, { id }) =>
       transact(ctx, async (tx) => {
         const item = await tx.find('items', id);
-        if (item) tx.update('items', id, storedListing(item));
+        if (item) updateItem(tx, item, storedListing(item));
       }),
   },
 };

@@ -1,48 +1,79 @@
 import {
-  foldWords,
   hasEveryWord,
   isAwaitingMarket,
-  planSearch,
-  refinePlan,
   SEARCH_PAGE_SIZE,
   SEARCH_READ_CAP,
+  selectQueryGrams,
+  splitSearchWords,
   type Item,
+  type SearchPage,
+  type SearchRequest,
 } from '@danchu/domain';
 import type { Handler } from '../../core/dispatch';
-import { buildCandidateQuery, cursorAt } from './query';
+import { hasEntriesForAllItems } from './entries';
+import { createEntryReader, createItemReader, type CandidateReader } from './query';
 
-/** As many as should fill the page, at the share of matches so far. */
-function nextBatchSize(found: number, examined: number): number {
-  const readsPerMatch = (examined + 1) / (found + 1);
-  return Math.min(
-    Math.ceil((SEARCH_PAGE_SIZE - found) * readsPerMatch),
-    SEARCH_READ_CAP - examined,
-  );
+type ItemPredicate = (item: Item) => boolean;
+
+/** Checks the conditions that a reader only approximates. */
+function createMatcher(request: SearchRequest, words: string[], now: Date): ItemPredicate {
+  const { availableOnly, minPrice, maxPrice } = request;
+  return (item) =>
+    (availableOnly ? item.state === 'active' && !isAwaitingMarket(item, now) : item.listed) &&
+    item.price >= (minPrice ?? 0) &&
+    item.price <= (maxPrice ?? Infinity) &&
+    hasEveryWord(item, words);
+}
+
+/** Appends matches to `page` until it is full, the candidates end, or `maxCandidateCount` were examined. */
+async function fillPage(
+  page: SearchPage,
+  readCandidates: CandidateReader,
+  isMatch: ItemPredicate,
+  maxCandidateCount: number,
+): Promise<SearchPage> {
+  const items = [...page.items];
+  let { cursor } = page;
+  let examinedCount = 0;
+  while (examinedCount < maxCandidateCount) {
+    const candidatesPerMatch = (examinedCount + 1) / (items.length - page.items.length + 1);
+    const batchSize = Math.min(
+      Math.ceil((SEARCH_PAGE_SIZE - items.length) * candidatesPerMatch),
+      maxCandidateCount - examinedCount,
+    );
+    const batch = await readCandidates(cursor, batchSize);
+    for (const candidate of batch) {
+      cursor = candidate.cursor;
+      if (!candidate.item || !isMatch(candidate.item)) continue;
+      const { search: _keys, ...item } = candidate.item;
+      items.push(item);
+      if (items.length === SEARCH_PAGE_SIZE) return { items, cursor };
+    }
+    if (batch.length < batchSize) return { items, cursor: null };
+    examinedCount += batchSize;
+  }
+  return { items, cursor };
 }
 
 export const search: Handler<'items', 'search'> = async ({ db, clock }, _caller, request) => {
-  const words = foldWords(request.text);
+  const words = splitSearchWords(request.text);
   if (request.text !== '' && words.length === 0) return { items: [], cursor: null };
 
-  const now = clock.now();
-  const matches = (item: Item) =>
-    hasEveryWord(item, words) && !(request.availableOnly && isAwaitingMarket(item, now));
+  const grams = selectQueryGrams(words);
+  const isMatch = createMatcher(request, words, clock.now());
+  const itemReader = createItemReader(db, request, grams[0]);
+  let page: SearchPage = { items: [], cursor: request.cursor };
+  if (grams.length <= 1) return fillPage(page, itemReader, isMatch, SEARCH_READ_CAP);
 
-  const items: Item[] = [];
-  let { cursor } = request;
-  let plan = words.length > 0 ? planSearch(words) : null;
-  for (let examined = 0; examined < SEARCH_READ_CAP;) {
-    const size = nextBatchSize(items.length, examined);
-    const batch = await db.list(buildCandidateQuery(db, { ...request, cursor }, plan).limit(size));
-    for (const { search: _keys, ...item } of batch) {
-      cursor = cursorAt(item);
-      if (matches(item)) items.push(item);
-      if (items.length === SEARCH_PAGE_SIZE) return { items, cursor };
-    }
-    if (batch.length < size) return { items, cursor: null };
-    examined += size;
-    // The cursor is a position in the sort order, so it stays valid under another gram.
-    if (plan) plan = refinePlan(plan, words, batch);
+  let maxCandidateCount = SEARCH_READ_CAP;
+  if (words.length === 1) {
+    // A word's rarest gram seldom occurs without the word, so the cheaper reader usually fills the page.
+    page = await fillPage(page, itemReader, isMatch, SEARCH_PAGE_SIZE);
+    if (page.items.length === SEARCH_PAGE_SIZE || page.cursor === null) return page;
+    maxCandidateCount -= SEARCH_PAGE_SIZE;
   }
-  return { items, cursor };
+  const reader = (await hasEntriesForAllItems(db))
+    ? createEntryReader(db, request, grams)
+    : itemReader;
+  return fillPage(page, reader, isMatch, maxCandidateCount);
 };

@@ -1,5 +1,5 @@
 import {
-  availability,
+  addHideReason,
   OUTCOMES_FOR,
   Refusal,
   type ReportCase,
@@ -7,6 +7,7 @@ import {
 } from '@danchu/domain';
 import type { Handler } from '../../core/dispatch';
 import { transact, type Tx } from '../../core/transaction';
+import { updateItem } from '../items/store';
 import { notify } from '../notifications/notify';
 import { requireImpartial } from './impartial';
 import { hideReview, removeAnswer } from './reviews';
@@ -15,7 +16,7 @@ import { suspendSeller } from './suspension';
 async function hideItem(tx: Tx, itemId: string, reason: string) {
   const item = await tx.find('items', itemId);
   if (!item || item.hiddenFor.includes('moderation')) return;
-  tx.update('items', itemId, availability(item, { hiddenFor: [...item.hiddenFor, 'moderation'] }));
+  updateItem(tx, item, addHideReason(item, 'moderation'));
   const payload = { itemId, title: item.title, reason };
   notify(tx, item.sellerId, { type: 'item_hidden', payload }, itemId);
 }

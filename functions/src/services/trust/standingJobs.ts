@@ -1,8 +1,9 @@
 import {
+  addHideReason,
   allows,
-  availability,
   ESCROW_STATES,
   idOf,
+  removeHideReason,
   type News,
   type Order,
   type Suspension,
@@ -10,6 +11,7 @@ import {
 import { FieldPath, type Query } from 'firebase-admin/firestore';
 import { transact, type Tx } from '../../core/transaction';
 import { enqueue, type JobKind } from '../../workers/jobs';
+import { updateItem } from '../items/store';
 import { realignMarkets } from '../markets/standing';
 import { newNotification, notify } from '../notifications/notify';
 import { applyEvent } from '../orders/transition';
@@ -33,12 +35,8 @@ async function alignItemPage(tx: Tx, sellerId: string, cursor: string | null) {
   const items = await tx.list(resumed(own, cursor).limit(ITEMS_PER_STEP));
   for (const item of items) {
     if (item.hiddenFor.includes('suspension') === isSuspended) continue;
-    const others = item.hiddenFor.filter((reason) => reason !== 'suspension');
-    tx.update(
-      'items',
-      item.id,
-      availability(item, { hiddenFor: isSuspended ? [...others, 'suspension'] : others }),
-    );
+    const changeHideReason = isSuspended ? addHideReason : removeHideReason;
+    updateItem(tx, item, changeHideReason(item, 'suspension'));
   }
   return items[ITEMS_PER_STEP - 1]?.id ?? null;
 }
