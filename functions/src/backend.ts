@@ -8,17 +8,7 @@ import { receiveWebhook } from './services/payments/settle';
 import { scheduleReconciliations } from './services/payments/reconcileSchedule';
 import { hourlySweeps, jobKinds, minuteSweeps } from './workers/registry';
 import { runJob } from './workers/runJob';
-import { runDueJobs, runSweep, type SweepReport } from './workers/sweep';
-
-/** Runs sweeps side by side, so that none waits for another. */
-async function together(sweeps: Promise<SweepReport>[]): Promise<SweepReport> {
-  await Promise.allSettled(sweeps);
-  const reports = await Promise.all(sweeps);
-  return {
-    handled: reports.reduce((sum, report) => sum + report.handled, 0),
-    failed: reports.flatMap((report) => report.failed),
-  };
-}
+import { joinSweeps, runDueJobs, runSweep } from './workers/sweep';
 
 /** All that the server does, with no transport around it. */
 export function createBackend(services: Services) {
@@ -30,11 +20,11 @@ export function createBackend(services: Services) {
     /** False if the webhook is not the gateway's. */
     receiveWebhook: (webhook: Webhook) => receiveWebhook(ctx, webhook),
     runJob: (id: string) => runJob(ctx, jobKinds, id),
-    runDueJobs: () => together(JOB_LANES.map((lane) => runDueJobs(ctx, jobKinds, lane))),
-    sweepEveryMinute: () => together(minuteSweeps.map((sweep) => runSweep(ctx, sweep))),
+    runDueJobs: () => joinSweeps(JOB_LANES.map((lane) => runDueJobs(ctx, jobKinds, lane))),
+    sweepEveryMinute: () => joinSweeps(minuteSweeps.map((sweep) => runSweep(ctx, sweep))),
     async sweepHourly() {
       await scheduleReconciliations(ctx);
-      return together(hourlySweeps.map((sweep) => runSweep(ctx, sweep)));
+      return joinSweeps(hourlySweeps.map((sweep) => runSweep(ctx, sweep)));
     },
   };
 }

@@ -8,9 +8,10 @@ import type { Services } from './core/context';
 import { describeError } from './core/errors';
 import { signInReturnLink } from './services/accounts/providerReturn';
 import { LEASE } from './workers/runJob';
+import { joinSweeps } from './workers/sweep';
 
-const inSeoul = { region: REGION };
-const worker = { ...inSeoul, timeoutSeconds: LEASE / SECOND - 60 };
+const regionOptions = { region: REGION };
+const workerOptions = { ...regionOptions, timeoutSeconds: LEASE / SECOND - 60 };
 
 /** The deployable functions. Services are made on first use, because secrets cannot be read before. */
 export function createCloudFunctions(createServices: () => Services) {
@@ -25,7 +26,7 @@ export function createCloudFunctions(createServices: () => Services) {
     events: createCallable('events', getBackend),
     admin: createCallable('admin', getBackend),
 
-    paymentWebhook: onRequest(inSeoul, async ({ headers, rawBody }, response) => {
+    paymentWebhook: onRequest(regionOptions, async ({ headers, rawBody }, response) => {
       try {
         const isGenuine = await getBackend().receiveWebhook({ headers, body: String(rawBody) });
         response.sendStatus(isGenuine ? 200 : 400);
@@ -36,25 +37,28 @@ export function createCloudFunctions(createServices: () => Services) {
       }
     }),
 
-    signInReturn: onRequest(inSeoul, ({ body }, response) => {
+    signInReturn: onRequest(regionOptions, ({ body }, response) => {
       const link = signInReturnLink(getBackend().ctx, body);
       if (link) response.redirect(303, link);
       else response.sendStatus(400);
     }),
 
-    startJob: onDocumentWritten({ ...worker, document: 'jobs/{id}' }, async ({ data }) => {
+    startJob: onDocumentWritten({ ...workerOptions, document: 'jobs/{id}' }, async ({ data }) => {
       if (data?.after.get('attempts') === 0) await getBackend().runJob(data.after.id);
     }),
 
     sweepEveryMinute: onSchedule(
-      { ...worker, schedule: '* * * * *', timeZone: SEOUL },
+      { ...workerOptions, schedule: '* * * * *', timeZone: SEOUL },
       async () => {
-        await Promise.all([getBackend().sweepEveryMinute(), getBackend().runDueJobs()]);
+        await joinSweeps([getBackend().sweepEveryMinute(), getBackend().runDueJobs()]);
       },
     ),
 
-    sweepHourly: onSchedule({ ...worker, schedule: '30 * * * *', timeZone: SEOUL }, async () => {
-      await getBackend().sweepHourly();
-    }),
+    sweepHourly: onSchedule(
+      { ...workerOptions, schedule: '30 * * * *', timeZone: SEOUL },
+      async () => {
+        await getBackend().sweepHourly();
+      },
+    ),
   };
 }

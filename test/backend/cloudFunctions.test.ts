@@ -3,8 +3,9 @@ import { LOOPBACK, urlOf } from '@danchu/dev/src/addresses';
 import { listen } from '@danchu/dev/src/server/listen';
 import { createCloudFunctions } from '@danchu/functions/cloudFunctions';
 import { getClientKey } from '@danchu/functions/core/clientKey';
+import { deadlineSweep } from '@danchu/functions/services/orders/deadlines';
 import express from 'express';
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { sharedShop } from '../support/shop';
 
 const shop = sharedShop();
@@ -94,4 +95,13 @@ test('a failed webhook is logged with redaction, and answered with 500 for a ret
 
   expect((await post('/paymentWebhook', '{}')).status).toBe(500);
   expect(shop.errors).toEqual([expect.stringContaining('Card [hidden]')]);
+});
+
+test('the minute function finishes its due jobs before it reports a failed sweep', async () => {
+  const { orderId } = await shop.order('refunded');
+  const dueSpy = vi.spyOn(deadlineSweep, 'due').mockRejectedValue(new Error('Missing index'));
+  onTestFinished(() => dueSpy.mockRestore());
+
+  await expect(functions.sweepEveryMinute.run({})).rejects.toThrow('Missing index');
+  expect(shop.gateway.books().refunds).toMatchObject([{ orderId }]);
 });

@@ -14,6 +14,19 @@ export interface SweepReport {
   failed: string[];
 }
 
+/**
+ * Merges the reports of concurrent sweeps. It rejects only after all of them have settled, because
+ * Cloud Functions throttles the CPU of work that outlives its invocation.
+ */
+export async function joinSweeps(sweeps: Promise<SweepReport>[]): Promise<SweepReport> {
+  await Promise.allSettled(sweeps);
+  const reports = await Promise.all(sweeps);
+  return {
+    handled: reports.reduce((sum, report) => sum + report.handled, 0),
+    failed: reports.flatMap((report) => report.failed),
+  };
+}
+
 /** One bad document does not stop the rest. */
 async function forEachDue(
   ctx: Context,
