@@ -1,21 +1,8 @@
+import { CREAM, darken, INK, isDark, LIGHT_BRASS, lighten } from './colours';
 import { lettering } from './lettering';
 import { wall } from './room';
 import { backdropOf, type Piece } from './scenes';
-import {
-  box,
-  CREAM,
-  darken,
-  dashes,
-  dot,
-  fill,
-  INK,
-  isDark,
-  lighten,
-  line,
-  moved,
-  repeat,
-  WHOLE_SHEET,
-} from './svg';
+import { box, dashes, dot, fill, line, moved, repeat, WHOLE_SHEET } from './svg';
 import { tailorFor, zip } from './tailor';
 
 /** The piece's cloth, three times life size, with a seam across one corner. */
@@ -89,7 +76,7 @@ const hardware = (piece: Piece) =>
     moved('rotate(180 0 390)', dot(0, 390, 130, 'url(#brass)')),
     dot(0, 390, 120, 'url(#brass)'),
     repeat(40, (i) => moved(`rotate(${i * 9} 0 390)`, dot(0, 284, 2.6, '#7A531B', 0.7))),
-    lettering(piece.brand, { y: 392, height: 30, maxWidth: 176, colour: '#F8E3A3' }),
+    lettering(piece.brand, { y: 392, height: 30, maxWidth: 176, colour: LIGHT_BRASS }),
     lettering(piece.brand, { y: 390, height: 30, maxWidth: 176, colour: '#6A4614' }),
   );
 

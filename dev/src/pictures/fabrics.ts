@@ -1,4 +1,5 @@
-import { box, darken, dashes, dot, fill, lighten, line, mix, moved, oval, repeat } from './svg';
+import { darken, lighten, mix } from './colours';
+import { box, dashes, dot, fill, line, moved, oval, repeat } from './svg';
 
 /** The same scatter on every run, from 0 up to 1. */
 const scatter = (seed: number) => Math.abs(Math.sin(seed * 12.9898) * 43758.5453) % 1;

@@ -1,5 +1,6 @@
+import { darken, INK } from './colours';
 import { BACKDROPS } from './room';
-import { bothSides, darken, dot, fill, INK, line, oval, whole, WHOLE_SHEET } from './svg';
+import { bothSides, dot, fill, line, oval, whole, WHOLE_SHEET } from './svg';
 
 const SKINS = ['#F6D7BD', '#EFC7A6', '#E2B08A'];
 const HAIR_COLOURS = ['#2B211D', '#5A3825', '#1E1B20', '#8A5533', '#3D2A22'];

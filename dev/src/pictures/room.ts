@@ -1,18 +1,5 @@
-import {
-  bothSides,
-  box,
-  BRASS,
-  darken,
-  dot,
-  fill,
-  lighten,
-  line,
-  moved,
-  oval,
-  repeat,
-  whole,
-  WHOLE_SHEET,
-} from './svg';
+import { BRASS, darken, lighten } from './colours';
+import { bothSides, box, dot, fill, line, moved, oval, repeat, whole, WHOLE_SHEET } from './svg';
 
 export const BACKDROPS = {
   sand: '#EBDCC5',

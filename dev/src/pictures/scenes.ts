@@ -1,3 +1,4 @@
+import { BRASS, darken } from './colours';
 import {
   arch,
   BACKDROPS,
@@ -10,7 +11,7 @@ import {
   type Backdrop,
 } from './room';
 import { hangsFromClips, PATTERNS, stands, type Shape } from './shapes';
-import { BRASS, darken, dot, line, moved, oval, shadowed } from './svg';
+import { dot, line, moved, oval, shadowed } from './svg';
 import { tailorFor, type Material } from './tailor';
 
 export interface Piece extends Material {

@@ -1,21 +1,7 @@
+import { BRASS, DARK_BRASS, LIGHT_BRASS } from './colours';
+
 /** Every picture is drawn on a sheet 800 high, with x = 0 down its middle. */
 const SHEET_HEIGHT = 800;
-
-export const INK = '#2A1D14';
-export const CREAM = '#F7F0E2';
-export const BRASS = '#C99A45';
-
-const channels = (colour: string) => [1, 3, 5].map((at) => parseInt(colour.slice(at, at + 2), 16));
-
-export function mix(colour: string, other: string, share: number): string {
-  const target = channels(other);
-  const mixed = channels(colour).map((value, i) => value + ((target[i] ?? 0) - value) * share);
-  return `#${mixed.map((value) => Math.round(value).toString(16).padStart(2, '0')).join('')}`;
-}
-
-export const darken = (colour: string, share: number) => mix(colour, '#140C08', share);
-export const lighten = (colour: string, share: number) => mix(colour, '#FFFDF8', share);
-export const isDark = (colour: string) => channels(colour).reduce((a, b) => a + b) < 400;
 
 export const repeat = (count: number, draw: (index: number) => string) =>
   Array.from({ length: count }, (_, index) => draw(index)).join('');
@@ -61,7 +47,7 @@ const SHARED_PAINTS = `
     <feDropShadow dx="9" dy="12" stdDeviation="8" flood-color="#3B2412" flood-opacity=".28"/>
   </filter>
   <linearGradient id="brass" x2="1" y2="1">
-    <stop stop-color="#F8E3A3"/><stop offset=".5" stop-color="${BRASS}"/><stop offset="1" stop-color="#8A6021"/>
+    <stop stop-color="${LIGHT_BRASS}"/><stop offset=".5" stop-color="${BRASS}"/><stop offset="1" stop-color="${DARK_BRASS}"/>
   </linearGradient>
   <linearGradient id="daylight" gradientUnits="userSpaceOnUse" x1="-200" x2="200" y2="800">
     <stop stop-color="#FFF6E0" stop-opacity=".16"/><stop offset=".5" stop-color="#FFF6E0" stop-opacity="0"/>

@@ -1,21 +1,7 @@
+import { BRASS, CREAM, DARK_BRASS, darken, INK, isDark, LIGHT_BRASS, lighten } from './colours';
 import { fabricPattern, type Fabric } from './fabrics';
 import { lettering } from './lettering';
-import {
-  box,
-  BRASS,
-  CREAM,
-  darken,
-  dashes,
-  dot,
-  fill,
-  INK,
-  isDark,
-  lighten,
-  line,
-  moved,
-  oval,
-  repeat,
-} from './svg';
+import { box, dashes, dot, fill, line, moved, oval, repeat } from './svg';
 
 export interface Material {
   fabric: Fabric;
@@ -30,13 +16,13 @@ export interface Material {
 export const stud = (x: number, y: number, radius = 6) =>
   dot(x + 0.6, y + 1.2, radius + 0.5, INK, 0.35) +
   dot(x, y, radius, 'url(#brass)') +
-  dot(x, y, radius * 0.5, '#8A6021', 0.45);
+  dot(x, y, radius * 0.5, DARK_BRASS, 0.45);
 
 export const zip = (d: string) =>
   line(d, INK, 8, 0.75) + dashes(d, lighten(BRASS, 0.3), 5, '1.6 1.4') + line(d, INK, 0.6, 0.7);
 
 export const chain = (d: string) =>
-  line(d, '#8A6021', 4) + dashes(d, BRASS, 8, '9 3') + dashes(d, '#F8E3A3', 2, '6 6');
+  line(d, DARK_BRASS, 4) + dashes(d, BRASS, 8, '9 3') + dashes(d, LIGHT_BRASS, 2, '6 6');
 
 /** The strokes that every garment is made of, in one material. `id` keeps its paints apart from a neighbour's. */
 export function tailorFor({ fabric, colour, brand, ...material }: Material, id = 'piece') {

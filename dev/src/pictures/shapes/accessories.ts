@@ -1,17 +1,6 @@
+import { BRASS, CREAM, DARK_BRASS, darken } from '../colours';
 import { lettering } from '../lettering';
-import {
-  bothSides,
-  box,
-  BRASS,
-  CREAM,
-  darken,
-  dot,
-  fill,
-  line,
-  moved,
-  repeat,
-  whole,
-} from '../svg';
+import { bothSides, box, dot, fill, line, moved, repeat, whole } from '../svg';
 import { chain, stud, type Pattern } from '../tailor';
 
 export const handbag: Pattern = (t) => [
@@ -24,7 +13,7 @@ export const handbag: Pattern = (t) => [
   bothSides(stud(104, 388, 10)),
   lettering(t.brand, { y: 486, height: 10, maxWidth: 120, colour: '#E9C877' }),
   t.patch(box(-30, 524, 60, 50, 12), 'url(#brass)'),
-  fill(box(-19, 542, 38, 14, 7), '#8A6021'),
+  fill(box(-19, 542, 38, 14, 7), DARK_BRASS),
   fill(box(-16, 543, 32, 10, 5), 'url(#brass)'),
 ];
 

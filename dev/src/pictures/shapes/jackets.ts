@@ -1,4 +1,5 @@
-import { bothSides, box, BRASS, line, whole } from '../svg';
+import { BRASS } from '../colours';
+import { bothSides, box, line, whole } from '../svg';
 import { stud, zip, type Pattern, type Tailor } from '../tailor';
 import { backNeck, CUFF, pointedCollar, ribbedHem, sleeves, torso } from './parts';
 

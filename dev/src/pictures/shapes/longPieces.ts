@@ -1,4 +1,5 @@
-import { bothSides, CREAM, repeat, whole } from '../svg';
+import { CREAM } from '../colours';
+import { bothSides, repeat, whole } from '../svg';
 import { stud, type Pattern } from '../tailor';
 import { backNeck } from './parts';
 

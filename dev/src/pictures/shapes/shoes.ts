@@ -1,5 +1,6 @@
+import { BRASS, CREAM } from '../colours';
 import { lettering } from '../lettering';
-import { BRASS, CREAM, dashes, fill, line, moved, oval, repeat } from '../svg';
+import { dashes, fill, line, moved, oval, repeat } from '../svg';
 import { stud, type Pattern } from '../tailor';
 
 /** One shoe stands behind the other. */

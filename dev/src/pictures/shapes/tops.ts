@@ -1,5 +1,6 @@
+import { BRASS, CREAM } from '../colours';
 import { lettering } from '../lettering';
-import { bothSides, box, BRASS, CREAM, line, whole } from '../svg';
+import { bothSides, box, line, whole } from '../svg';
 import { stud, type Pattern, type Tailor } from '../tailor';
 import { backNeck, CUFF, pointedCollar, ribbedHem, sleeves, torso } from './parts';
 
