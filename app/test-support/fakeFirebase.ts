@@ -6,12 +6,17 @@ export const backend = createStore(() => ({
   documents: {} as Record<string, any[]>,
 }));
 
-/** Applies equality filters only. */
+/** Applies `==` and `in` only. Any other operator matches every row. */
+function matchesFilter(row: any, [field, operator, value]: any): boolean {
+  if (operator === 'in') return value.includes(row[field]);
+  return operator !== '==' || row[field] === value;
+}
+
 function readDocuments({ kind, collection, id, where = [] }: any) {
   const rows = backend.getState().documents[collection] ?? [];
   if (kind === 'document') return rows.find((row) => row.id === id) ?? null;
   const matches = rows.filter((row) =>
-    where.every(([field, operator, value]: any) => operator !== '==' || row[field] === value),
+    where.every((filter: unknown) => matchesFilter(row, filter)),
   );
   return kind === 'count' ? matches.length : matches;
 }
@@ -20,7 +25,10 @@ const RESULTS: Record<string, () => object> = {
   serverTime: () => ({ readAt: new Date() }),
   requestCode: () => ({ resendAt: new Date() }),
   search: () => ({ items: backend.getState().documents.items, cursor: null }),
-  findInfluencers: () => ({ influencers: [], cursor: null }),
+  findInfluencers: () => ({
+    influencers: backend.getState().documents.users?.filter(({ role }) => role === 'influencer'),
+    cursor: null,
+  }),
   pay: () => ({ payUrl: 'https://gateway.example/pay' }),
 };
 

@@ -1,4 +1,5 @@
-import { act, render } from '@testing-library/react-native';
+import NetInfo from '@react-native-community/netinfo';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { AppState, DeviceEventEmitter, Linking } from 'react-native';
 import { queryClient } from '../src/api';
@@ -9,6 +10,7 @@ import { useOwnership } from '../src/session/owner';
 import { App } from '../src/shell/App';
 // The app imports this and the Toaster lazily. Here they compile before any test's timeout starts.
 import '../src/shell/deferredCode';
+import { navigator } from '../src/shell/navigator';
 import { createDocuments } from './documents';
 import { backend } from './fakeFirebase';
 import { settings as baseSettings } from './renderScreen';
@@ -23,6 +25,8 @@ jest.mock('expo-linking', () => {
   const getUrl = jest.fn();
   return { ...jest.requireActual('expo-linking'), getLinkingURL: getUrl, useLinkingURL: getUrl };
 });
+
+jest.useFakeTimers();
 
 // The preset's mocks discard their listeners.
 for (const module of [AppState, Linking])
@@ -41,7 +45,7 @@ export const media = {
   remove: async () => undefined,
 };
 
-/** Each round renders the reads that the previous round started. Requires fake timers. */
+/** Each round renders the reads that the previous round started. */
 const UPDATE_ROUNDS = 6;
 
 export async function flushUpdates() {
@@ -75,3 +79,34 @@ async function emitNativeEvent(name: string, payload: unknown) {
 
 export const receiveLink = (url: string) => emitNativeEvent('url', { url });
 export const returnToForeground = () => emitNativeEvent('change', 'active');
+
+export const getStack = () => navigator.getRootState()?.routes.map(({ name }) => name);
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await flushUpdates();
+}
+
+export async function pressTab(name: string) {
+  fireEvent.press(screen.getByRole('link', { name }), { preventDefault() {} });
+  await flushUpdates();
+}
+
+const addNetworkListener = NetInfo.addEventListener as jest.Mock;
+
+export const setNetworkState = (state: { isConnected: boolean }): void =>
+  addNetworkListener.mock.lastCall[0](state);
+
+const consoleError = jest.spyOn(console, 'error');
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  addNetworkListener.mockImplementation((listener) => {
+    listener({ isConnected: true });
+    return () => undefined;
+  });
+  await resetDevice('member');
+});
+
+// React reports a crashed screen or an invalid prop here.
+afterEach(() => expect(consoleError).not.toHaveBeenCalled());

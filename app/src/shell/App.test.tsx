@@ -1,22 +1,24 @@
 // First, so that its mocks apply to the imports below.
 import {
   flushUpdates,
+  getStack,
   launchApp,
   media,
+  pressButton,
   receiveLink,
   resetDevice,
   returnToForeground,
+  setNetworkState,
 } from '../../test-support/renderApp';
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import * as ImagePicker from 'expo-image-picker';
 import { openAuthSessionAsync, openBrowserAsync } from 'expo-web-browser';
-import { Dimensions, Keyboard, KeyboardAvoidingView, Pressable, ScrollView } from 'react-native';
+import { Dimensions, KeyboardAvoidingView, Pressable } from 'react-native';
 import { pressAndroidBack } from '../../test-support/androidBack';
 import { backend, client } from '../../test-support/fakeFirebase';
 import { findNativeTreeProblems } from '../../test-support/nativeTree';
-import { Failure } from '../api';
 import { go, navigator } from './navigator';
 import { ROUTE_NAMES, routes } from './routes';
 
@@ -30,39 +32,10 @@ jest.mock('expo-crypto', () => ({
 jest.mock('../components/photos/encodePhoto', () => ({
   encodePhoto: async (picture: object) => picture,
 }));
-jest.useFakeTimers();
 
 const openBrowser = openAuthSessionAsync as jest.Mock;
 const picker = ImagePicker as unknown as Record<keyof typeof ImagePicker, jest.Mock>;
-const consoleError = jest.spyOn(console, 'error');
 const NEVER_SETTLES = new Promise(() => undefined);
-
-const getStack = () => navigator.getRootState()?.routes.map(({ name }) => name);
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushUpdates();
-}
-
-async function pressTab(name: string) {
-  fireEvent.press(screen.getByRole('link', { name }), { preventDefault() {} });
-  await flushUpdates();
-}
-
-let emitNetworkState: (state: { isConnected: boolean }) => void;
-
-beforeEach(async () => {
-  jest.clearAllMocks();
-  (NetInfo.addEventListener as jest.Mock).mockImplementation((listener) => {
-    emitNetworkState = listener;
-    listener({ isConnected: true });
-    return () => undefined;
-  });
-  await resetDevice('member');
-});
-
-// React reports a crashed screen or an invalid prop here.
-afterEach(() => expect(consoleError).not.toHaveBeenCalled());
 
 test('the native tree check reports a bare string and a nested pressable', () => {
   render(
@@ -108,99 +81,24 @@ describe('a cold start by deep link', () => {
   });
 });
 
-describe('navigation', () => {
-  test('a link to a second item opens over the first', async () => {
-    await launchApp('danchu://items/coat');
-    await receiveLink('https://danchu.example/items/scarf');
-    expect(go.getPath()).toBe('/items/scarf');
-    await pressAndroidBack();
-    expect(go.getPath()).toBe('/items/coat');
-  });
-
-  test('a second tap on a tab scrolls its list to the top', async () => {
-    await launchApp();
-    await pressTab('Home');
-    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
-  });
-
-  test('the Search tab keeps its query while another tab is open', async () => {
-    await launchApp('danchu://search?text=coat');
-    await pressTab('Home');
-    await pressTab('Search');
-    expect(go.getPath()).toBe('/search?text=coat');
-  });
-
-  test('backTo returns to the screen with the same params', async () => {
-    await launchApp('danchu://items/coat');
-    await receiveLink('danchu://items/scarf');
-    await receiveLink('danchu://settings');
-    act(() => go.backTo('Item', { itemId: 'coat' }));
-    expect(getStack()).toEqual(['Tabs', 'Item']);
-  });
-
-  test('backTo does not reuse the screen of another item', async () => {
-    await launchApp('danchu://items/scarf');
-    await receiveLink('danchu://settings');
-    act(() => go.backTo('Item', { itemId: 'coat' }));
-    await flushUpdates();
-    expect(getStack()).toEqual(['Tabs', 'Item', 'Item']);
-  });
-
-  test.each([
-    ['Android’s Back', pressAndroidBack],
-    [
-      'VoiceOver’s escape',
-      () => fireEvent(screen.getByLabelText('Postcode'), 'accessibilityEscape'),
-    ],
-  ])('%s asks before it discards a typed address', async (_name, closeSheet) => {
-    await launchApp('danchu://settings/addresses');
-    await pressButton(/^Add/);
-    fireEvent.changeText(screen.getByLabelText('Postcode'), '04524');
-    await flushUpdates();
-    await closeSheet();
-    await pressButton('Keep editing');
-    expect(screen.getByLabelText('Postcode')).toHaveDisplayValue('04524');
-  });
-
-  test('leaving a screen dismisses the keyboard', async () => {
-    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
-    await launchApp('danchu://search');
-    await pressButton(/Trench coat/);
-    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
-  });
-});
-
-describe('a save that ends after its form was left', () => {
-  let save: { resolve(result: object): void; reject(error: Error): void };
-
-  beforeEach(async () => {
-    await launchApp('danchu://settings');
-    await receiveLink('danchu://settings/profile');
-    fireEvent.changeText(screen.getByLabelText('Nickname'), 'haneul');
-    client.functions.send.mockReturnValueOnce(
-      new Promise((resolve, reject) => (save = { resolve, reject })),
-    );
-    await pressButton('Save');
-    await pressAndroidBack();
-  });
-
-  test('does not close the screen underneath', async () => {
-    save.resolve({});
-    await flushUpdates();
-    expect(getStack()).toEqual(['Tabs', 'Settings']);
-  });
-
-  test('reports its failure in a toast', async () => {
-    save.reject(new Failure('unreachable'));
-    await flushUpdates();
-    expect(screen.getByText(/isn’t answering/)).toBeOnTheScreen();
-  });
-});
-
 test('an operator can open an order between two other members', async () => {
   await resetDevice('admin');
   await launchApp('danchu://orders/others');
   expect(screen.getByText('123456789012')).toBeOnTheScreen();
+});
+
+test('the Sell form shows the next largest bonus once the largest is used up', async () => {
+  const { documents } = backend.getState();
+  const bonus = { ...documents.promotions![0], kind: 'payout_bonus', maxUsesPerSeller: null };
+  documents.promotions = [
+    { ...bonus, id: 'large', value: 9_000, maxUses: 1 },
+    { ...bonus, id: 'small', value: 2_000, maxUses: null },
+  ];
+  documents.promotionUses = [{ id: 'large', count: 1 }];
+  await launchApp('danchu://sell');
+  fireEvent.changeText(screen.getByLabelText('Price'), '50000');
+  await flushUpdates();
+  expect(screen.getByText('+₩2,000')).toBeOnTheScreen();
 });
 
 test('a link that no app can open is reported in a toast', async () => {
@@ -315,9 +213,9 @@ describe('a restart while the camera is open', () => {
 
 test('a photo that failed to load offline is requested again on reconnection', async () => {
   await launchApp('danchu://orders/shipped');
-  act(() => emitNetworkState({ isConnected: false }));
+  act(() => setNetworkState({ isConnected: false }));
   act(() => screen.UNSAFE_getByType(Image).props.onError());
-  act(() => emitNetworkState({ isConnected: true }));
+  act(() => setNetworkState({ isConnected: true }));
   await flushUpdates();
   expect(screen.UNSAFE_queryAllByType(Image)).toHaveLength(1);
 });
@@ -325,7 +223,7 @@ test('a photo that failed to load offline is requested again on reconnection', a
 describe('offline', () => {
   beforeEach(async () => {
     await launchApp('danchu://sell');
-    act(() => emitNetworkState({ isConnected: false }));
+    act(() => setNetworkState({ isConnected: false }));
   });
 
   test('the keyboard offset includes the banner’s height', () => {
@@ -335,7 +233,7 @@ describe('offline', () => {
 
   test('a network that returned in the background is noticed in the foreground', async () => {
     (NetInfo.refresh as jest.Mock).mockImplementation(async () =>
-      emitNetworkState({ isConnected: true }),
+      setNetworkState({ isConnected: true }),
     );
     await returnToForeground();
     expect(screen.queryAllByText('Offline')).toHaveLength(0);

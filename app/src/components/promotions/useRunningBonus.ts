@@ -1,4 +1,5 @@
 import { largestBonus, worthOf, type Promotion } from '@danchu/domain';
+import { useState } from 'react';
 import { useHasUsesLeft } from './useHasUsesLeft';
 import { useRunningPromotions } from './useRunningPromotions';
 
@@ -6,8 +7,15 @@ import { useRunningPromotions } from './useRunningPromotions';
 export function useRunningBonus(
   itemPrice: number | null,
 ): { promotion: Promotion; worth: number } | null {
-  const bonuses = useRunningPromotions().filter(({ kind }) => kind === 'payout_bonus');
+  const [exhaustedIds, setExhaustedIds] = useState<string[]>([]);
+  const bonuses = useRunningPromotions().filter(
+    ({ id, kind }) => kind === 'payout_bonus' && !exhaustedIds.includes(id),
+  );
   const promotion = largestBonus(bonuses, itemPrice ?? 0);
-  const isOnOffer = useHasUsesLeft(promotion);
-  return promotion && isOnOffer ? { promotion, worth: worthOf(promotion, itemPrice ?? 0) } : null;
+  const hasUsesLeft = useHasUsesLeft(promotion);
+  if (!promotion) return null;
+
+  // Like the server, fall back to the next largest. React discards this render's result.
+  if (!hasUsesLeft) setExhaustedIds([...exhaustedIds, promotion.id]);
+  return { promotion, worth: worthOf(promotion, itemPrice ?? 0) };
 }

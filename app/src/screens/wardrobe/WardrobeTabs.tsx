@@ -1,15 +1,15 @@
-import { MAX_QUERY_LIMIT, SECOND, type Item, type User } from '@danchu/domain';
+import { SECOND, type Item, type User } from '@danchu/domain';
 import { useEffect, useRef } from 'react';
 import { refresh, useRead, type Pages } from '../../api';
 import { countOn, type Rail } from '../../api/queries/wardrobes';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
-import { useText } from '../../i18n';
+import { useFormat, useText } from '../../i18n';
 import { wardrobeText } from '../../i18n/text/wardrobe';
 
 export type Tab = Rail | 'reviews';
 
-/** In a rush of sales, each visitor counts once it pauses. */
-const RECOUNT_AFTER = SECOND;
+/** Debounces the recount, so that a burst of sales costs each visitor one. */
+const RECOUNT_DELAY = SECOND;
 
 interface Props {
   owner: User;
@@ -39,30 +39,29 @@ export function WardrobeTabs({ owner, value, rail, onChange }: Props) {
 }
 
 function useCount(ownerId: string, rail: Rail) {
+  const format = useFormat();
   const count = useRead(countOn(ownerId, rail), { keep: true }).data;
-  return count === MAX_QUERY_LIMIT ? `${count}+` : count;
+  return count && format.cappedCount(count);
 }
 
-/** A count cannot be listened to, so both are taken again when a piece joins or leaves the rail. */
+/** Firestore cannot listen to a count, so both are fetched again when the listed ids change. */
 function useRecountOnChange(ownerId: string, rail: Pages<Item>) {
   const isFresh = rail.status === 'ready' && !rail.isFromDevice;
-  const contents = isFresh
+  const listedIds = isFresh
     ? rail.data
         .map(({ id }) => id)
         .sort()
         .join()
     : null;
-  const counted = useRef(contents);
+  const countedIds = useRef(listedIds);
 
   useEffect(() => {
-    const hasChanged =
-      contents !== null && counted.current !== null && counted.current !== contents;
-    counted.current = contents;
-    if (!hasChanged) return;
-    const timer = setTimeout(
-      () => refresh(countOn(ownerId, 'available'), countOn(ownerId, 'sold')),
-      RECOUNT_AFTER,
-    );
+    countedIds.current ??= listedIds;
+    if (listedIds === null || listedIds === countedIds.current) return;
+    const timer = setTimeout(() => {
+      countedIds.current = listedIds;
+      void refresh(countOn(ownerId, 'available'), countOn(ownerId, 'sold'));
+    }, RECOUNT_DELAY);
     return () => clearTimeout(timer);
-  }, [ownerId, contents]);
+  }, [ownerId, listedIds]);
 }
