@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radius, size, space, useIsWide } from '../theme';
 import { CountBadge } from './CountBadge';
+import { HorizontalScroller } from './HorizontalScroller';
 import { Text } from './Text';
 import { switchedOn, Touchable, type TouchableProps } from './Touchable';
 
@@ -49,21 +50,11 @@ export function Chip({
   );
 }
 
-/** Chips inside a gutter. They run off the screen's edge to show that they scroll, or they `wrap`. */
+/** Chips that scroll horizontally, unless `wrap` is set or the screen is wide. */
 export function ChipRow({ wrap, children }: { wrap?: boolean; children: ReactNode }) {
   // A mouse cannot swipe.
   if (useIsWide() || wrap) return <View style={styles.wrapping}>{children}</View>;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.scrolling}
-    >
-      {children}
-    </ScrollView>
-  );
+  return <HorizontalScroller gap={space.sm}>{children}</HorizontalScroller>;
 }
 
 const styles = StyleSheet.create({
@@ -90,6 +81,4 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
   wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.gutter },
-  scrolling: { gap: space.sm, paddingHorizontal: space.gutter },
 });

@@ -1,6 +1,6 @@
 import type { User } from '@danchu/domain';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useRead, VISIT } from '../../api';
 import { mostFollowed } from '../../api/queries/wardrobes';
 import { commonText, useText } from '../../i18n';
@@ -9,6 +9,7 @@ import { useAccount, useMyId } from '../../session';
 import { useGo } from '../../shell/go';
 import { colors, radius, space, useIsWide } from '../../theme';
 import { Avatar } from '../Avatar';
+import { HorizontalScroller } from '../HorizontalScroller';
 import { TileBlock, useTileColumns } from '../items/TileBlock';
 import { Section } from '../Section';
 import { SellerName } from '../sellers/SellerName';
@@ -50,18 +51,13 @@ function SuggestionShelf() {
       {isWide ? (
         <TileBlock>{cards.slice(0, columns)}</TileBlock>
       ) : (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.shelf}
-          contentContainerStyle={styles.cards}
-        >
+        <HorizontalScroller>
           {cards.map((card) => (
             <View key={card.key} style={styles.slot}>
               {card}
             </View>
           ))}
-        </ScrollView>
+        </HorizontalScroller>
       )}
     </Section>
   );
@@ -90,8 +86,6 @@ function SuggestionCard({ influencer }: { influencer: User }) {
 }
 
 const styles = StyleSheet.create({
-  shelf: { flexGrow: 0, marginHorizontal: -space.gutter },
-  cards: { gap: space.md, paddingHorizontal: space.gutter },
   slot: { width: 152 },
   card: {
     overflow: 'hidden',

@@ -1,7 +1,8 @@
 import type { Item } from '@danchu/domain';
 import { useDeferredValue } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { space, useIsWide } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { useIsWide } from '../../theme';
+import { HorizontalScroller } from '../HorizontalScroller';
 import { ItemTile, type TileOptions } from './ItemTile';
 import { TileBlock, useTileColumns } from './TileBlock';
 
@@ -21,23 +22,16 @@ export function ItemShelf({ items, ...options }: TileOptions & { items: Item[] }
     );
   }
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.shelf}
-      contentContainerStyle={styles.tiles}
-    >
+    <HorizontalScroller>
       {renderedItems.map((item) => (
         <View key={item.id} style={styles.tile}>
           <ItemTile item={item} {...options} />
         </View>
       ))}
-    </ScrollView>
+    </HorizontalScroller>
   );
 }
 
 const styles = StyleSheet.create({
-  shelf: { flexGrow: 0, marginHorizontal: -space.gutter },
-  tiles: { gap: space.md, paddingHorizontal: space.gutter },
   tile: { width: 152 },
 });

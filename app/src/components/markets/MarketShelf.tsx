@@ -1,11 +1,12 @@
 import type { Market } from '@danchu/domain';
 import type { ComponentType } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Pages } from '../../api';
 import { useText } from '../../i18n';
 import { marketCardText } from '../../i18n/text/marketCards';
 import { space, useIsWide } from '../../theme';
 import { Button } from '../Button';
+import { HorizontalScroller } from '../HorizontalScroller';
 
 const MAX_CARD_WIDTH = 390;
 
@@ -47,21 +48,14 @@ export function MarketShelf({ markets, pages, card: MarketCard }: Props) {
     );
   }
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.shelf}
-      contentContainerStyle={styles.cards}
-    >
+    <HorizontalScroller>
       {cards}
       {more}
-    </ScrollView>
+    </HorizontalScroller>
   );
 }
 
 const styles = StyleSheet.create({
-  shelf: { flexGrow: 0, marginHorizontal: -space.gutter },
-  cards: { gap: space.md, paddingHorizontal: space.gutter },
   wrapped: {
     flexDirection: 'row',
     flexWrap: 'wrap',

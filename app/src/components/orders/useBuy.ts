@@ -5,26 +5,31 @@ import { useMemberAction } from '../../session';
 import { useGo } from '../../shell/go';
 import { showError } from '../toast';
 
+const isJustSold = (error: unknown) => error instanceof Refusal && error.code === 'just_sold';
+
 /** Buy, for any item on a screen: it leads through sign-in, reserves at the price shown, and opens Checkout. */
 export function useBuy() {
   const go = useGo();
-  const [wanted, setWanted] = useState<Item | null>(null);
-  const wasMissed = (error: unknown) => error instanceof Refusal && error.code === 'just_sold';
+  const [requestedItem, setRequestedItem] = useState<Item | null>(null);
 
   const reserve = useAction(
     async (item: Item) => {
-      setWanted(item);
+      setRequestedItem(item);
       const { id: itemId, price, shippingFee } = item;
       go.to('Checkout', await call('orders', 'reserve', { itemId, price, shippingFee }));
     },
-    { onError: (error) => wasMissed(error) || showError(error) },
+    {
+      onError(error) {
+        if (!isJustSold(error)) showError(error);
+      },
+    },
   );
 
   return {
     buy: useMemberAction((_member, item: Item) => reserve.run(item)),
-    pendingItemId: reserve.isPending ? (wanted?.id ?? null) : null,
+    pendingItemId: reserve.isPending ? (requestedItem?.id ?? null) : null,
     /** The item that someone else got first. */
-    missed: wasMissed(reserve.error) ? wanted : null,
+    missed: isJustSold(reserve.error) ? requestedItem : null,
     dismiss: reserve.reset,
   };
 }

@@ -19,11 +19,11 @@ export function usePayment({ id: orderId, paymentId, holdEndsAt }: Purchase) {
     await check.run();
   });
 
-  const askForNews = useEffectEvent(() => {
+  const checkPaymentStatus = useEffectEvent(() => {
     if (paymentId || hasEnded) void check.run();
   });
   useEffect(() => {
-    if (online) askForNews();
+    if (online) checkPaymentStatus();
   }, [online, hasEnded]);
 
   return {

@@ -1,16 +1,13 @@
 import { DISPUTE_REASONS, orderActions, type Order } from '@danchu/domain';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { call, useOnline } from '../../api';
-import { Button } from '../../components/Button';
-import { ErrorMessage } from '../../components/ErrorMessage';
+import { call } from '../../api';
 import { ChoiceField } from '../../components/forms/ChoiceField';
-import { LeaveGuard } from '../../components/forms/LeaveGuard';
+import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { ItemRow } from '../../components/items/ItemRow';
 import { OrderView } from '../../components/orders/OrderView';
 import { PhotosField } from '../../components/photos/PhotosField';
-import { Screen } from '../../components/Screen';
 import { StatusMessage } from '../../components/StatusMessage';
 import { useText } from '../../i18n';
 import { disputeText } from '../../i18n/text/disputes';
@@ -28,7 +25,6 @@ export function ReportProblemScreen({ orderId }: { orderId: string }) {
 function ProblemForm({ order }: { order: Order }) {
   const t = useText(disputeText);
   const go = useGo();
-  const online = useOnline();
   const form = useSchemaForm({
     schema: orderActions.dispute.input,
     defaultValues: { orderId: order.id, note: '', photoKeys: [] },
@@ -38,15 +34,8 @@ function ProblemForm({ order }: { order: Order }) {
     },
   });
 
-  const footer = (
-    <>
-      <ErrorMessage error={form.error} />
-      <Button label={t('send')} busy={form.isSubmitting} disabled={!online} onPress={form.submit} />
-    </>
-  );
-
   return (
-    <Screen title={t('reportTitle')} width="form" footer={footer}>
+    <FormScreen title={t('reportTitle')} form={form} submitLabel={t('send')}>
       <ItemRow listing={order.listing} />
       <ChoiceField
         control={form.control}
@@ -66,7 +55,6 @@ function ProblemForm({ order }: { order: Order }) {
       />
       <PhotosField control={form.control} name="photoKeys" label={t('photos')} optional />
       <StatusMessage tone="success" icon={ShieldCheck} message={t('reportResult')} />
-      <LeaveGuard form={form} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -13,17 +13,14 @@ import {
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
 import uuid from 'react-native-uuid';
-import { call, serverNow, useOnline, useRead } from '../../api';
+import { call, serverNow, useRead } from '../../api';
 import { marketById } from '../../api/queries/markets';
-import { Button } from '../../components/Button';
-import { ErrorMessage } from '../../components/ErrorMessage';
 import { DateTimeField } from '../../components/forms/DateTimeField';
-import { LeaveGuard } from '../../components/forms/LeaveGuard';
+import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { PhotoField } from '../../components/photos/PhotoField';
-import { ReadView } from '../../components/ReadView';
-import { Screen } from '../../components/Screen';
+import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { StatusMessage } from '../../components/StatusMessage';
 import { showToast } from '../../components/toast';
 import { commonText, useText } from '../../i18n';
@@ -37,26 +34,20 @@ export function MarketFormScreen({ marketId }: { marketId?: string }) {
   const read = useRead(marketId ? marketById(marketId) : null, { live: true });
   if (!marketId) return <MarketForm />;
   if (read.data?.sellerId === myId) return <MarketForm market={read.data} />;
-  return (
-    <Screen title={t('edit')} width="form">
-      <ReadView read={read.status === 'ready' ? { ...read, data: null } : read}>
-        {() => null}
-      </ReadView>
-    </Screen>
-  );
+  return <PlaceholderScreen title={t('edit')} read={read} />;
 }
 
-const tomorrowEvening = () => after(startOf(dayOf(serverNow())), DAY + 20 * HOUR);
+const getTomorrowEvening = () => after(startOf(dayOf(serverNow())), DAY + 20 * HOUR);
 
-const fieldsOf = (market?: Market) => ({
+const getDefaultValues = (market?: Market) => ({
   id: market?.id ?? uuid.v4(),
   title: market?.title ?? '',
   note: market?.note ?? '',
   coverKey: market?.coverKey ?? null,
-  opensAt: (market?.opensAt ?? tomorrowEvening()).toISOString(),
+  opensAt: (market?.opensAt ?? getTomorrowEvening()).toISOString(),
 });
 
-function timingOf(market?: Market) {
+function getTiming(market?: Market) {
   if (market?.state !== 'announced') return 'draft';
   return hasMarketOpened(market, serverNow()) ? 'open' : 'coming';
 }
@@ -65,8 +56,7 @@ function MarketForm({ market }: { market?: Market }) {
   const t = useText(marketText);
   const common = useText(commonText);
   const go = useGo();
-  const isOnline = useOnline();
-  const [defaultValues] = useState(() => fieldsOf(market));
+  const [defaultValues] = useState(() => getDefaultValues(market));
   const form = useSchemaForm({
     schema: marketActions.saveMarket.input,
     defaultValues,
@@ -82,23 +72,13 @@ function MarketForm({ market }: { market?: Market }) {
     },
   });
   const { control } = form;
-  const timing = timingOf(market);
+  const timing = getTiming(market);
 
   return (
-    <Screen
+    <FormScreen
       title={t(market ? 'edit' : 'newMarket')}
-      width="form"
-      footer={
-        <>
-          <ErrorMessage error={form.error} />
-          <Button
-            label={market ? common('save') : t('create')}
-            busy={form.isSubmitting}
-            disabled={!isOnline}
-            onPress={form.submit}
-          />
-        </>
-      }
+      form={form}
+      submitLabel={market ? common('save') : t('create')}
     >
       {!market && <StatusMessage icon={EyeOff} message={t('draftHint')} />}
       <TextField
@@ -125,7 +105,6 @@ function MarketForm({ market }: { market?: Market }) {
         multiline
         optional
       />
-      <LeaveGuard form={form} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -10,7 +10,7 @@ import { StatusMessage } from '../../components/StatusMessage';
 import { Text } from '../../components/Text';
 import { useFormat, useText } from '../../i18n';
 import { moderationText } from '../../i18n/text/moderation';
-import { Decision, Decisions } from './Decisions';
+import { DecisionButton, Decisions } from './Decisions';
 
 interface Props {
   application: InfluencerApplication;
@@ -47,7 +47,7 @@ function Choices({
   const t = useText(moderationText);
   if (state === 'approved') {
     return (
-      <Decision
+      <DecisionButton
         label={t('revoke')}
         variant="danger"
         result={t('revokeResult')}
@@ -59,14 +59,14 @@ function Choices({
     call('admin', 'decideApplication', { applicationId, approve, reason });
   return (
     <>
-      <Decision
+      <DecisionButton
         label={t('approve', { handle })}
         variant="primary"
         result={t('approveResult')}
         needsReason={false}
         onDecide={decide(true)}
       />
-      <Decision label={t('reject')} result={t('rejectResult')} onDecide={decide(false)} />
+      <DecisionButton label={t('reject')} result={t('rejectResult')} onDecide={decide(false)} />
     </>
   );
 }

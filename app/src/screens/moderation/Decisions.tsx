@@ -17,7 +17,7 @@ import { space } from '../../theme';
 
 const reasonSchema = v.object({ reason: reasonField });
 
-interface DecisionProps extends Pick<ButtonProps, 'label' | 'variant'> {
+interface DecisionButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
   /** What will happen. */
   result: string;
   needsReason?: boolean;
@@ -25,13 +25,13 @@ interface DecisionProps extends Pick<ButtonProps, 'label' | 'variant'> {
 }
 
 /** A button that names its outcome, and asks once. */
-export function Decision({
+export function DecisionButton({
   label,
   variant = 'secondary',
   result,
   needsReason = true,
   onDecide,
-}: DecisionProps) {
+}: DecisionButtonProps) {
   const t = useText(moderationText);
   const [open, setOpen] = useState(false);
   const sheet = { open, onClose: () => setOpen(false), title: label, danger: variant === 'danger' };

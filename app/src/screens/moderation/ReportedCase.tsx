@@ -7,7 +7,7 @@ import { StatusMessage } from '../../components/StatusMessage';
 import { ReviewRow } from '../../components/trust/ReviewRow';
 import { useFormat, useText } from '../../i18n';
 import { moderationText } from '../../i18n/text/moderation';
-import { Decision, Decisions } from './Decisions';
+import { DecisionButton, Decisions } from './Decisions';
 import { EvidenceList } from './EvidenceList';
 import { Exhibit } from './Exhibit';
 import { ReportCard } from './ReportCard';
@@ -56,7 +56,7 @@ export function ReportedCase({ reportCase }: { reportCase: ReportCase }) {
       />
       <Decisions partyIds={partyIds}>
         {outcomes.map((outcome) => (
-          <Decision
+          <DecisionButton
             key={outcome}
             label={t(`outcome.${wordsFor(outcome)}`)}
             result={t(`result.${wordsFor(outcome)}`)}

@@ -13,7 +13,7 @@ import { Text } from '../../components/Text';
 import { useFormat, useText } from '../../i18n';
 import { moderationText } from '../../i18n/text/moderation';
 import { useGo } from '../../shell/go';
-import { Decision, Decisions } from './Decisions';
+import { DecisionButton, Decisions } from './Decisions';
 import { EvidenceList } from './EvidenceList';
 
 function Sale({ order }: { order: Order }) {
@@ -63,13 +63,13 @@ export function SuspensionCase({ suspension }: { suspension: Suspension }) {
         </Card>
       </Section>
       <Decisions partyIds={[sellerId, ...wrongedIds]}>
-        <Decision
+        <DecisionButton
           label={t('reinstate')}
           result={t('reinstateResult')}
           onDecide={decide('reinstate')}
         />
         {state !== 'banned' && (
-          <Decision
+          <DecisionButton
             label={t('ban')}
             variant="danger"
             result={t('banResult')}

@@ -1,12 +1,9 @@
 import { BANK_CODES, bankActions, BANKS } from '@danchu/domain';
-import { call, useOnline } from '../../api';
-import { Button } from '../../components/Button';
-import { ErrorMessage } from '../../components/ErrorMessage';
-import { LeaveGuard } from '../../components/forms/LeaveGuard';
+import { call } from '../../api';
+import { FormScreen } from '../../components/forms/FormScreen';
 import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
-import { Screen } from '../../components/Screen';
 import { StatusMessage } from '../../components/StatusMessage';
 import { showToast } from '../../components/toast';
 import { useLocale, useText } from '../../i18n';
@@ -17,7 +14,6 @@ export function BankAccountScreen() {
   const t = useText(payoutText);
   const go = useGo();
   const locale = useLocale();
-  const online = useOnline();
   const form = useSchemaForm({
     schema: bankActions.saveBankAccount.input,
     defaultValues: { accountNumber: '', holderName: '' },
@@ -29,20 +25,8 @@ export function BankAccountScreen() {
     },
   });
 
-  const footer = (
-    <>
-      <ErrorMessage error={form.error} />
-      <Button
-        label={t('verify')}
-        busy={form.isSubmitting}
-        disabled={!online}
-        onPress={form.submit}
-      />
-    </>
-  );
-
   return (
-    <Screen title={t('account')} width="form" footer={footer}>
+    <FormScreen title={t('account')} form={form} submitLabel={t('verify')}>
       <SelectField
         control={form.control}
         name="bankCode"
@@ -67,7 +51,6 @@ export function BankAccountScreen() {
         onSubmitEditing={form.submit}
       />
       <StatusMessage message={t('accountNote')} />
-      <LeaveGuard form={form} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,11 +1,8 @@
 import { hasOrder, type Item } from '@danchu/domain';
 import Lock from 'lucide-react-native/icons/lock';
-import { call, refresh, useOnline } from '../../api';
-import { Button } from '../../components/Button';
-import { ErrorMessage } from '../../components/ErrorMessage';
-import { LeaveGuard } from '../../components/forms/LeaveGuard';
+import { call, refresh } from '../../api';
+import { FormScreen } from '../../components/forms/FormScreen';
 import { ItemRow } from '../../components/items/ItemRow';
-import { Screen } from '../../components/Screen';
 import { StatusMessage } from '../../components/StatusMessage';
 import { showToast } from '../../components/toast';
 import { useText } from '../../i18n';
@@ -31,7 +28,6 @@ export function EditItemScreen({ itemId }: { itemId: string }) {
 function EditForm({ item }: { item: Item }) {
   const t = useText(listingText);
   const go = useGo();
-  const isOnline = useOnline();
   const isLocked = hasOrder(item);
 
   const form = useListingForm({
@@ -47,22 +43,12 @@ function EditForm({ item }: { item: Item }) {
   });
 
   return (
-    <Screen
+    <FormScreen
       title={t('editItem')}
-      width="form"
+      form={form}
+      submitLabel={t('saveChanges')}
       actions={
         !isLocked && <DeleteItem item={item} onDeleting={() => form.reset(form.getValues())} />
-      }
-      footer={
-        <>
-          <ErrorMessage error={form.error} />
-          <Button
-            label={t('saveChanges')}
-            busy={form.isSubmitting}
-            disabled={!isOnline}
-            onPress={form.submit}
-          />
-        </>
       }
     >
       {isLocked ? (
@@ -74,7 +60,6 @@ function EditForm({ item }: { item: Item }) {
       ) : (
         <ListingFields control={form.control} />
       )}
-      <LeaveGuard form={form} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -3,22 +3,23 @@ import uuid from 'react-native-uuid';
 import { call, serverNow, useRead } from '../../../api';
 import { drawById } from '../../../api/queries/draws';
 import { DateTimeField } from '../../../components/forms/DateTimeField';
+import { FormScreen } from '../../../components/forms/FormScreen';
 import { TextField } from '../../../components/forms/TextField';
 import { useSchemaForm } from '../../../components/forms/useSchemaForm';
 import { PhotosField } from '../../../components/photos/PhotosField';
 import { uploadThumbnail } from '../../../components/photos/uploads';
+import { PlaceholderScreen } from '../../../components/PlaceholderScreen';
 import { showToast } from '../../../components/toast';
 import { commonText, useText } from '../../../i18n';
 import { adminDrawText } from '../../../i18n/text/adminDraws';
 import { drawText } from '../../../i18n/text/draws';
 import { useServices } from '../../../integrations/services';
 import { useGo } from '../../../shell/go';
-import { FormScreen, UnreadForm } from '../FormScreen';
 
 export function DrawFormScreen({ drawId }: { drawId?: string }) {
   const t = useText(adminDrawText);
   const read = useRead(drawId ? drawById(drawId) : null);
-  if (drawId && !read.data) return <UnreadForm title={t('edit')} read={read} />;
+  if (drawId && !read.data) return <PlaceholderScreen title={t('edit')} read={read} />;
   return <DrawForm stored={read.data ?? undefined} />;
 }
 

@@ -10,22 +10,23 @@ import { call, serverNow, useRead } from '../../../api';
 import { promotionById } from '../../../api/queries/promotions';
 import { ChoiceField } from '../../../components/forms/ChoiceField';
 import { DateTimeField } from '../../../components/forms/DateTimeField';
+import { FormScreen } from '../../../components/forms/FormScreen';
 import { SwitchField } from '../../../components/forms/SwitchField';
 import { TextField } from '../../../components/forms/TextField';
 import { useSchemaForm } from '../../../components/forms/useSchemaForm';
 import { WonField } from '../../../components/forms/WonField';
 import { PhotoField } from '../../../components/photos/PhotoField';
+import { PlaceholderScreen } from '../../../components/PlaceholderScreen';
 import { BANNER_RATIO } from '../../../components/promotions/Banner';
 import { showToast } from '../../../components/toast';
 import { commonText, useFormat, useText } from '../../../i18n';
 import { adminPromotionText } from '../../../i18n/text/adminPromotions';
 import { useGo } from '../../../shell/go';
-import { FormScreen, UnreadForm } from '../FormScreen';
 
 export function PromotionFormScreen({ promotionId }: { promotionId?: string }) {
   const t = useText(adminPromotionText);
   const read = useRead(promotionId ? promotionById(promotionId) : null);
-  if (promotionId && !read.data) return <UnreadForm title={t('edit')} read={read} />;
+  if (promotionId && !read.data) return <PlaceholderScreen title={t('edit')} read={read} />;
   return <PromotionForm stored={read.data ?? undefined} />;
 }
 
