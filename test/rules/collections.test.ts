@@ -1,21 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  limit,
-  query,
-  setDoc,
-  updateDoc,
-  where,
-} from 'firebase/firestore';
 import { describe, expect, test } from 'vitest';
-import { EVERYONE, fourClients } from './clients';
+import { EVERYONE, setUpClients } from './clients';
 
-const { store, whoCan } = fourClients();
+const { storeDocument, whoCan } = setUpClients();
 
 const NO_ONE = [];
 const OWNER = ['owner'];
@@ -90,10 +78,10 @@ const ACCESS = [
 ];
 
 test('the table covers every collection that the domain declares', () => {
-  const folder = join(import.meta.dirname, '../../domain/src');
-  const source = readdirSync(folder, { recursive: true })
+  const sourceDirectory = join(import.meta.dirname, '../../domain/src');
+  const source = readdirSync(sourceDirectory, { recursive: true })
     .filter((file) => file.endsWith('.ts'))
-    .map((file) => readFileSync(join(folder, file), 'utf8'))
+    .map((file) => readFileSync(join(sourceDirectory, file), 'utf8'))
     .join('\n');
   const declared = [...source.matchAll(/interface \w+Collections \{(.*?)\n\}/gs)].flatMap(
     ([, body]) => body.match(/(?<=^ {2})\w+(?=:)/gm),
@@ -105,26 +93,19 @@ describe.each(ACCESS)('%s/%s', (name, id, fields, getters, listers) => {
   const path = `${name}/${id}`;
 
   test('is read by those it concerns', async () => {
-    await store(path, fields);
-    const filters = Object.entries(fields).map(([field, value]) => where(field, '==', value));
-    expect(await whoCan((db) => getDoc(doc(db, path)))).toEqual(getters);
-    expect(
-      await whoCan((db) => getDocs(query(collection(db, name), ...filters, limit(10)))),
-    ).toEqual(listers);
+    await storeDocument(path, fields);
+    expect(await whoCan.get(path)).toEqual(getters);
+    expect(await whoCan.list(name, fields, 10)).toEqual(listers);
   });
 
   test('is in a collection that no member can list whole', async () => {
-    expect(OPERATOR).toEqual(
-      expect.arrayContaining(await whoCan((db) => getDocs(collection(db, name)))),
-    );
+    expect(OPERATOR).toEqual(expect.arrayContaining(await whoCan.list(name)));
   });
 
   test('cannot be made, given a field or removed by a client', async () => {
-    await store(path, fields);
-    expect(await whoCan((db) => setDoc(doc(db, `${path}_new`), fields))).toEqual(NO_ONE);
-    expect(await whoCan((db) => updateDoc(doc(db, path), { extra: 1 }))).toEqual(NO_ONE);
-    expect(await whoCan((db) => deleteDoc(doc(db, path)))).toEqual(
-      name === 'addresses' ? OWNER : NO_ONE,
-    );
+    await storeDocument(path, fields);
+    expect(await whoCan.set(`${path}_new`, fields)).toEqual(NO_ONE);
+    expect(await whoCan.update(path, { extra: 1 })).toEqual(NO_ONE);
+    expect(await whoCan.delete(path)).toEqual(name === 'addresses' ? OWNER : NO_ONE);
   });
 });

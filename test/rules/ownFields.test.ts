@@ -1,32 +1,26 @@
 import { MAX_QUERY_LIMIT, NOTICE_TOPICS } from '@danchu/domain';
-import {
-  collection,
-  doc,
-  getDoc,
-  getDocs,
-  limit,
-  query,
-  setDoc,
-  updateDoc,
-  where,
-} from 'firebase/firestore';
 import { beforeAll, expect, test } from 'vitest';
 import { ADDRESS } from '../support/samples';
-import { EVERYONE, fourClients } from './clients';
+import { EVERYONE, setUpClients } from './clients';
 
-const { store, whoCan, createClient } = fourClients();
+const { storeDocument, whoCan, getAsOwner } = setUpClients();
 const DENIED = { code: 'permission-denied' };
 const address = { ...ADDRESS, id: 'a1', userId: 'owner', isDefault: true };
 
 beforeAll(async () => {
-  await store('accounts/owner', { locale: 'ko', silencedTopics: [] });
-  await store('addresses/a1', address);
-  await store('notifications/n1', { userId: 'owner', read: false });
-  await store('items/i1', { sellerId: 'owner', listed: true, price: 50_000, state: 'sold' });
-  await store('orders/o1', { buyerId: 'owner', state: 'pending_payment' });
-  await store('payouts/o1', { sellerId: 'owner', state: 'held' });
-  await store('reviews/o1', { buyerId: 'owner', sellerId: 'stranger', listed: true });
-  await store('influencerApplications/owner_1', { userId: 'owner', state: 'pending' });
+  await storeDocument('accounts/owner', { locale: 'ko', silencedTopics: [] });
+  await storeDocument('addresses/a1', address);
+  await storeDocument('notifications/n1', { userId: 'owner', read: false });
+  await storeDocument('items/i1', {
+    sellerId: 'owner',
+    listed: true,
+    price: 50_000,
+    state: 'sold',
+  });
+  await storeDocument('orders/o1', { buyerId: 'owner', state: 'pending_payment' });
+  await storeDocument('payouts/o1', { sellerId: 'owner', state: 'held' });
+  await storeDocument('reviews/o1', { buyerId: 'owner', sellerId: 'stranger', listed: true });
+  await storeDocument('influencerApplications/owner_1', { userId: 'owner', state: 'pending' });
 });
 
 test.each([
@@ -36,7 +30,7 @@ test.each([
   ['addresses/a1', { line2: '', isDefault: false }],
   ['notifications/n1', { read: true }],
 ])('only the owner of %s can write %j', async (path, fields) => {
-  expect(await whoCan((db) => updateDoc(doc(db, path), fields))).toEqual(['owner']);
+  expect(await whoCan.update(path, fields)).toEqual(['owner']);
 });
 
 test.each([
@@ -68,54 +62,47 @@ test.each([
   ['reviews/o1', { rating: 5 }],
   ['influencerApplications/owner_1', { state: 'approved' }],
 ])('no client can give %s %j', async (path, fields) => {
-  expect(await whoCan((db) => updateDoc(doc(db, path), fields))).toEqual([]);
+  expect(await whoCan.update(path, fields)).toEqual([]);
 });
 
 test('text past its limit is refused', async () => {
   const long = 'a'.repeat(2_000);
-  expect(await whoCan((db) => updateDoc(doc(db, 'users/owner'), { bio: long }))).toEqual([]);
-  expect(await whoCan((db) => updateDoc(doc(db, 'addresses/a1'), { line1: long }))).toEqual([]);
+  expect(await whoCan.update('users/owner', { bio: long })).toEqual([]);
+  expect(await whoCan.update('addresses/a1', { line1: long })).toEqual([]);
 });
 
 test('a member adds an address only for themselves', async () => {
-  expect(await whoCan((db) => setDoc(doc(db, 'addresses/a2'), { ...address, id: 'a2' }))).toEqual([
-    'owner',
-  ]);
+  expect(await whoCan.set('addresses/a2', { ...address, id: 'a2' })).toEqual(['owner']);
 });
 
 test('an address may omit its id and second line', async () => {
   const { id: _id, line2: _line2, ...requiredFields } = address;
-  expect(await whoCan((db) => setDoc(doc(db, 'addresses/a3'), requiredFields))).toEqual(['owner']);
+  expect(await whoCan.set('addresses/a3', requiredFields)).toEqual(['owner']);
 });
 
 test.each(['password', 'anonymous'])('a %s session counts as signed out', async (provider) => {
-  const account = doc(createClient('owner', provider), 'accounts/owner');
-  await expect(getDoc(account)).rejects.toMatchObject(DENIED);
+  await expect(getAsOwner('accounts/owner', provider)).rejects.toMatchObject(DENIED);
 });
 
 test('only its owner learns that a document with a composite id is missing', async () => {
-  expect(await whoCan((db) => getDoc(doc(db, 'follows/owner_nobody')))).toEqual(['owner']);
+  expect(await whoCan.get('follows/owner_nobody')).toEqual(['owner']);
 });
 
 test('a uid that is a prefix of another gives no access to the other’s documents', async () => {
-  await store('coupons/owner_2_spring', { userId: 'owner_2' });
-  expect(await whoCan((db) => getDoc(doc(db, 'coupons/owner_2_spring')))).toEqual([]);
+  await storeDocument('coupons/owner_2_spring', { userId: 'owner_2' });
+  expect(await whoCan.get('coupons/owner_2_spring')).toEqual([]);
 });
 
 test('a member lists only the orders that wait on them', async () => {
-  expect(
-    await whoCan((db) => getDocs(query(collection(db, 'orders'), where('waitsOn', '==', 'owner')))),
-  ).toEqual(['owner', 'operator']);
+  expect(await whoCan.list('orders', { waitsOn: 'owner' })).toEqual(['owner', 'operator']);
 });
 
 test('the catalogue is public in pages only', async () => {
-  const page = (size) => (db) =>
-    getDocs(query(collection(db, 'items'), where('listed', '==', true), limit(size)));
-  expect(await whoCan(page(MAX_QUERY_LIMIT))).toEqual(EVERYONE);
-  expect(await whoCan(page(MAX_QUERY_LIMIT + 1))).toEqual(['operator']);
+  expect(await whoCan.list('items', { listed: true }, MAX_QUERY_LIMIT)).toEqual(EVERYONE);
+  expect(await whoCan.list('items', { listed: true }, MAX_QUERY_LIMIT + 1)).toEqual(['operator']);
 });
 
 test('an operator who loses the role loses access at once', async () => {
-  await store('users/operator', { role: 'member' });
-  expect(await whoCan((db) => getDoc(doc(db, 'orders/o1')))).toEqual(['owner']);
+  await storeDocument('users/operator', { role: 'member' });
+  expect(await whoCan.get('orders/o1')).toEqual(['owner']);
 });
