@@ -17,7 +17,7 @@ setGlobalOptions({ memory: '512MiB', secrets: [defineSecret('SMTP_URL')] });
 // loads this file, with no target and no settings, only to list the functions.
 if (process.env.FUNCTION_TARGET) readSettings(process.env);
 
-/** Hand in `gateway`, `carriers` and `push` here once their adapters pass test/contracts. */
+/** Hand in `gateway`, `carriers`, `media` and `push` here once their adapters pass test/contracts. */
 function createServices(): Services {
   const settings = readSettings(process.env);
   const app = initializeApp();

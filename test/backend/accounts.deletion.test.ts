@@ -22,7 +22,7 @@ async function collectionsNaming(shop: Shop, text: string) {
 const KEPT_BY_LAW = ['orders', 'ledger', 'payments', 'payouts'];
 /** Another seller's count of distinct buyers, and the news that followers were sent. */
 const OTHERS_OWN = ['customers', 'notifications'];
-const EXPIRING = ['jobs', 'rateLimits'];
+const EXPIRING = ['formerAccounts', 'jobs', 'rateLimits'];
 
 test('deletion leaves the records of trade, and nothing else', async () => {
   const shop = openShop();
@@ -85,6 +85,19 @@ test.each(['pending_payment', 'paid', 'shipped', 'delivered', 'disputed'] as con
 test('a seller waits for their payout', async () => {
   const { seller } = await openShop().order('confirmed');
   expect(await refusalOf(leave(seller))).toEqual({ code: 'deletion_with_unsent_payout' });
+});
+
+test('a refund that completes after the deletion leaves no notification', async () => {
+  const shop = openShop();
+  shop.gateway.faults.add('refund_pending');
+  const { buyer, orderId } = await shop.order('refunded');
+  await leave(buyer);
+  await shop.settle();
+  await shop.gateway.finishPending();
+  await shop.pass(DAY);
+
+  expect((await shop.get('orders', orderId)).refund).toBe('sent');
+  expect(await shop.all('notifications', { userId: buyer.id })).toEqual([]);
 });
 
 test('a suspended seller cannot leave', async () => {

@@ -13,6 +13,7 @@ import { loadStandIns } from '@danchu/dev/src/server/standIns';
 import { MISMATCH_ENDING } from '@danchu/dev/src/standIns/gateway/holderCheck';
 import { carriersAt, gatewayAt } from '@danchu/dev/src/standIns/overHttp';
 import { StandInPush } from '@danchu/dev/src/standIns/push';
+import { createServerMediaStore } from '@danchu/dev/src/standIns/serverMediaStore';
 import { dayOf } from '@danchu/domain';
 import { systemClock } from '@danchu/functions/integrations/clock';
 import type { Webhook } from '@danchu/functions/integrations/paymentGateway';
@@ -98,6 +99,7 @@ describe('the media store', () => {
     standInMediaStore({ serverUrl, send, idToken: async () => token });
 
   mediaStoreContract({
+    server: createServerMediaStore(place.dataFolder),
     signedOut: storeWith(null),
     async signedIn() {
       const uid = unique(20);

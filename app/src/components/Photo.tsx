@@ -16,7 +16,7 @@ interface Props extends Pick<ImageProps, 'contentFit' | 'priority' | 'allowDowns
   /** Width over height. */
   ratio?: number;
   rounded?: number;
-  /** Shown when `mediaKey` is null. */
+  /** Shown when `mediaKey` is null or its file cannot be loaded. */
   fallbackIcon?: LucideIcon;
   style?: StyleProp<ViewStyle>;
   /** Drawn over the photo. */
@@ -48,7 +48,7 @@ export function Photo({
   const { media } = useServices();
   const uri = localUri ?? (mediaKey ? media?.urlFor(mediaKey) : undefined);
   const [brokenUri, setBrokenUri] = useState<string>();
-  const Icon = mediaKey ? ImageOff : fallbackIcon;
+  const Icon = fallbackIcon ?? (mediaKey ? ImageOff : undefined);
 
   return (
     <View

@@ -7,6 +7,7 @@ import { LOOPBACK, PROJECT_ID, urlOf } from '../addresses';
 import { appLinkPrefixesOf, type Place } from '../place';
 import { carriersAt, gatewayAt } from '../standIns/overHttp';
 import { StandInPush } from '../standIns/push';
+import { createServerMediaStore } from '../standIns/serverMediaStore';
 import { sharedClock } from '../standIns/sharedClock';
 
 /** The emulators and the stand-in server of a running stack. */
@@ -25,6 +26,7 @@ export function devServices(place: Place, log: Log) {
     appLinkPrefixes: appLinkPrefixesOf(place),
     gateway: gatewayAt(urlOf(ports.standIns)),
     carriers: carriersAt(urlOf(ports.standIns)),
+    media: createServerMediaStore(dataFolder),
     push: new StandInPush(firestore, clock),
   } satisfies Services;
 }

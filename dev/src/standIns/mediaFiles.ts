@@ -5,6 +5,7 @@ import { mediaKeyField, uploaderOf } from '@danchu/domain';
 import sharp from 'sharp';
 import * as v from 'valibot';
 import { HttpError } from '../httpError';
+import { getMediaDirectory } from './serverMediaStore';
 
 export const MAX_MEDIA_BYTES = 5 * 1024 * 1024;
 const EXTENSIONS: Record<string, string> = { jpeg: 'jpg', png: 'png' };
@@ -14,7 +15,7 @@ export class MediaFiles {
   readonly folder: string;
 
   constructor(dataFolder: string) {
-    this.folder = join(dataFolder, 'media');
+    this.folder = getMediaDirectory(dataFolder);
   }
 
   async save(uid: string, picture: Buffer): Promise<string> {

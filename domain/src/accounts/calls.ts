@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { action, noInput, returns } from '../calls/action';
 import { problem } from '../calls/refusals';
-import { digitsField, emailField, paragraphsField } from '../fields';
+import { digitsField, emailField, mediaKeyField, paragraphsField } from '../fields';
 import { LOCALES } from '../locale';
 import { MINUTE, SECOND } from '../time';
 import { nicknameField } from './nicknames';
@@ -71,6 +71,11 @@ export const accountActions = {
     access: 'member',
     input: v.object({ nickname: nicknameField }),
     rateLimit: { calls: 30, minutes: 60 },
+  }),
+
+  changeAvatar: action({
+    access: 'member',
+    input: v.object({ avatarKey: v.nullable(mediaKeyField) }),
   }),
 
   /** Open to a caller whose profile is already gone, so that a repeat succeeds. */

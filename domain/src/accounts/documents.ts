@@ -1,6 +1,7 @@
 import type { PostalAddress } from '../fields';
 import type { Locale } from '../locale';
 import type { NoticeTopic } from '../notices';
+import type { Holds } from '../orders';
 import type { SellerRecord, VerifiedHandle } from '../trust';
 import type { Wardrobe } from '../wardrobes';
 
@@ -54,10 +55,29 @@ export interface SignInCode {
   expiresAt: Date;
 }
 
-/** All that is left of a deleted account, under its uid. Buy obeys it at once. */
+/** The tombstone of a deleted account, under its uid. Buy obeys it at once. */
 export interface Departure {
   id: string;
+  /** Whether the deletion covers the member's photos. Where it is missing, a sweep schedules their removal. */
+  includesPhotos?: true;
   createdAt: Date;
+}
+
+/**
+ * What a new account inherits from a deleted one with the same e-mail address, under the deleted
+ * uid. It exists only while it can matter, and no client can read it.
+ */
+export interface FormerAccount {
+  id: string;
+  emailHash: string;
+  /** The latest account that was created with the address. */
+  successorId: string | null;
+  usedCouponPromotionIds: string[];
+  abandonedHolds: Holds['abandoned'];
+  /** A suspension that was decided while the member had no account. */
+  suspension: { reason: string; orderId: string | null; createdAt: Date } | null;
+  /** When the sweep next checks whether it is still needed. */
+  dueAt: Date;
 }
 
 export interface AccountCollections {
@@ -67,4 +87,5 @@ export interface AccountCollections {
   nicknames: { userId: string };
   signInCodes: SignInCode;
   departures: Departure;
+  formerAccounts: FormerAccount;
 }

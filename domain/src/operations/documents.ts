@@ -33,8 +33,16 @@ export interface OperatorLogEntry {
   createdAt: Date;
 }
 
+/** Media keys that a document stopped using. A job removes the files that no other document uses. */
+export interface PhotoRelease {
+  id: string;
+  uploaderId: string;
+  keys: string[];
+}
+
 export interface OperationCollections {
   jobs: Job;
   operatorLog: OperatorLogEntry;
+  photoReleases: PhotoRelease;
   rateLimits: { count: number; expiresAt: Date };
 }

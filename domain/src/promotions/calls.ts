@@ -15,6 +15,7 @@ import { DEFAULT_CAP_PER_ORDER, PROMOTION_KINDS } from './documents';
 
 export type PromotionRefusal =
   | 'count_out_of_range' // {max}
+  | 'coupon_used_before'
   | 'ends_before_start'
   | 'promotion_kind_fixed'
   | 'promotion_not_running';

@@ -4,6 +4,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import type { CarrierStatus } from '../integrations/carrierStatus';
 import type { Clock } from '../integrations/clock';
 import type { Mailer } from '../integrations/mailer';
+import type { ServerMediaStore } from '../integrations/mediaStore';
 import type { PaymentGateway } from '../integrations/paymentGateway';
 import type { PushService } from '../integrations/pushService';
 import { Database } from './database';
@@ -26,6 +27,7 @@ export interface Services {
   appLinkPrefixes: string[];
   gateway?: PaymentGateway;
   carriers?: CarrierStatus;
+  media?: ServerMediaStore;
   push?: PushService;
 }
 

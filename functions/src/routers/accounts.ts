@@ -1,7 +1,7 @@
 import type { accountActions } from '@danchu/domain';
 import type { Routes } from '../core/dispatch';
 import { deleteAccount } from '../services/accounts/deletion';
-import { changeNickname, createProfile } from '../services/accounts/profiles';
+import { changeAvatar, changeNickname, createProfile } from '../services/accounts/profiles';
 import { requestCode, verifyCode } from '../services/accounts/signInCodes';
 
 export const accountRoutes: Routes<'account', keyof typeof accountActions> = {
@@ -10,5 +10,6 @@ export const accountRoutes: Routes<'account', keyof typeof accountActions> = {
   verifyCode,
   createProfile,
   changeNickname,
+  changeAvatar,
   deleteAccount,
 };

@@ -6,6 +6,7 @@ import { notificationWork } from '../services/notifications/work';
 import { orderWork } from '../services/orders/work';
 import { paymentWork } from '../services/payments/work';
 import { payoutWork } from '../services/payouts/work';
+import { photoWork } from '../services/photos/work';
 import { promotionWork } from '../services/promotions/work';
 import { trustWork } from '../services/trust/work';
 import { wardrobeWork } from '../services/wardrobes/work';
@@ -22,6 +23,7 @@ const work = [
   marketWork,
   drawWork,
   promotionWork,
+  photoWork,
 ];
 
 export const minuteSweeps = work.flatMap((part) => part.everyMinute ?? []);

@@ -29,6 +29,7 @@ async function runAccountActions({ shop, send, seller }: Scene) {
   const newcomer = await shop.newcomer();
   await send(newcomer, 'account.createProfile', { nickname: 'first', acceptTerms: true });
   await send(newcomer, 'account.changeNickname', { nickname: 'second' });
+  await send(newcomer, 'account.changeAvatar', { avatarKey: shop.photo(newcomer) });
   await send(await shop.member(), 'account.deleteAccount');
   await send(seller, 'account.saveBankAccount', newBankAccount());
 }

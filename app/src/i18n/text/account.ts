@@ -52,10 +52,13 @@ export const accountText = defineText({
     deleteHeadline: '떠나기 전에 확인해 주세요',
     goes: '삭제되는 정보',
     goesBody:
-      '프로필, 배송지, 정산 계좌, 팔로우, 찜, 쿠폰과 판매되지 않은 상품이 삭제돼요. 판매된 상품은 숨겨져요.',
+      '프로필, 사진, 배송지, 정산 계좌, 팔로우, 찜, 쿠폰과 판매되지 않은 상품이 삭제돼요. 판매된 상품은 숨겨져요.',
     stays: '보관되는 정보',
     staysBody:
-      '주문과 결제 기록은 전자상거래법에 따라 5년간 보관돼요. 작성한 후기는 이름 없이 남아요.',
+      '주문과 결제 기록은 전자상거래법에 따라 5년간 보관돼요. 주문, 분쟁, 신고에 포함된 사진도 남아요. 작성한 후기는 이름 없이 남아요.',
+    rejoining: '다시 가입하는 경우',
+    rejoiningBody:
+      '이미 사용한 혜택과 이용 제한은 새 계정에도 이어져요. 이를 위해 이메일 주소를 읽을 수 없는 형태로, 필요한 동안만 보관해요.',
     blockers: '탈퇴할 수 없는 경우',
     blockersBody:
       '진행 중인 거래나 받지 않은 정산금이 있거나, 판매가 정지된 계정은 탈퇴할 수 없어요.',
@@ -118,10 +121,13 @@ export const accountText = defineText({
     deleteHeadline: 'Before you go',
     goes: 'What is deleted',
     goesBody:
-      'Your profile, addresses, bank account, follows, likes, coupons and unsold listings. Sold listings are hidden.',
+      'Your profile, photos, addresses, bank account, follows, likes, coupons and unsold listings. Sold listings are hidden.',
     stays: 'What is kept',
     staysBody:
-      'Orders and payment records, for the five years that Korean law asks. Reviews that you wrote stay, without your name.',
+      'Orders and payment records, for the five years that Korean law asks. Photos in orders, disputes and reports stay too. Reviews that you wrote stay, without your name.',
+    rejoining: 'If you join again',
+    rejoiningBody:
+      'Benefits that you have used, and any restrictions, carry over. For that we keep your e-mail address in an unreadable form, only while it is needed.',
     blockers: 'When you have to wait',
     blockersBody:
       'While an order is under way, a payout has yet to reach you, or the account is suspended.',

@@ -1,6 +1,7 @@
 import { Refusal } from '@danchu/domain';
 import Archive from 'lucide-react-native/icons/archive';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { call, useAction, useOnline } from '../../api';
@@ -65,6 +66,7 @@ export function DeleteAccountScreen() {
       <Card rows>
         <ListRow icon={Trash} title={t('goes')} caption={t('goesBody')} />
         <ListRow icon={Archive} title={t('stays')} caption={t('staysBody')} />
+        <ListRow icon={RotateCcw} title={t('rejoining')} caption={t('rejoiningBody')} />
         <ListRow icon={Hourglass} title={t('blockers')} caption={t('blockersBody')} />
       </Card>
       <ConfirmSheet

@@ -41,9 +41,10 @@ export function ProfileScreen() {
   const { control, ...form } = useSchemaForm({
     schema,
     defaultValues: { avatarKey: user.avatarKey, nickname: user.nickname, bio: user.bio },
-    async onSubmit(_typed, { nickname, ...ownFields }) {
+    async onSubmit(_typed, { nickname, avatarKey, bio }) {
       if (nickname !== user.nickname) await call('account', 'changeNickname', { nickname });
-      await commit(updating('users', user.id, ownFields));
+      if (avatarKey !== user.avatarKey) await call('account', 'changeAvatar', { avatarKey });
+      await commit(updating('users', user.id, { bio }));
       showToast(t('profileSaved'));
       go.back();
     },

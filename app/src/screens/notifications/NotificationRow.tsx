@@ -66,7 +66,14 @@ export function NotificationRow({ notification }: { notification: Notification }
 function Picture({ notification: { payload, topic } }: { notification: Notification }) {
   const Icon = ICONS[topic];
   if ('photoKey' in payload && payload.photoKey)
-    return <Photo mediaKey={payload.photoKey} rounded={radius.field} style={styles.picture} />;
+    return (
+      <Photo
+        mediaKey={payload.photoKey}
+        fallbackIcon={Icon}
+        rounded={radius.field}
+        style={styles.picture}
+      />
+    );
   return (
     <View style={[styles.picture, styles.icon]}>
       <Icon size={size.icon} strokeWidth={1.7} color={colors.textSoft} />

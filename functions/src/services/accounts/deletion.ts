@@ -7,10 +7,12 @@ import { enqueue, type JobKind } from '../../workers/jobs';
 import { forgetMember as forgetInDraws } from '../draws/forget';
 import { forgetMember as forgetInItems } from '../items/forget';
 import { forgetMember as forgetInMarkets } from '../markets/forget';
+import { schedulePhotoRemoval } from '../photos/removal';
 import { forgetMember as forgetInPromotions } from '../promotions/forget';
 import { forgetMember as forgetInTrust } from '../trust/forget';
 import { forgetMember as forgetInWardrobes } from '../wardrobes/forget';
 import { deleteAuthUser } from './authUsers';
+import { createFormerAccount } from './formerAccounts';
 
 const UNSENT: PayoutState[] = ['scheduled', 'held', 'failed'];
 
@@ -37,6 +39,9 @@ async function forgetPrivateData({ db }: Context, userId: string) {
   await db.doc('holds', userId).delete();
 }
 
+const forgetPhotos = (ctx: Context, userId: string) =>
+  transact(ctx, (tx) => schedulePhotoRemoval(tx, userId));
+
 /** Draws go early, so that no one wins after leaving, and notifications once nothing can add one. */
 const STEPS = [
   deleteAuthUser,
@@ -47,6 +52,7 @@ const STEPS = [
   forgetInTrust,
   forgetInPromotions,
   forgetPrivateData,
+  forgetPhotos,
 ];
 
 export const forgetMemberJob: JobKind<{ userId: string }> = {
@@ -67,7 +73,8 @@ export const deleteAccount: Handler<'account', 'deleteAccount'> = async (ctx, { 
     const user = await tx.find('users', userId);
     if (!user) return;
     await requireNothingOpen(tx, userId);
-    tx.create('departures', userId, { id: userId, createdAt: tx.now });
+    await createFormerAccount(tx, await tx.get('accounts', userId));
+    tx.create('departures', userId, { id: userId, includesPhotos: true, createdAt: tx.now });
     tx.delete('users', userId);
     tx.delete('accounts', userId);
     tx.delete('nicknames', nicknameKey(user.nickname));

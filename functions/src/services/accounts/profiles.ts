@@ -1,8 +1,11 @@
 import { EMPTY_RECORD, EMPTY_WARDROBE, nicknameKey, Refusal } from '@danchu/domain';
+import { requireOwnPhotos } from '../../core/caller';
 import type { Handler } from '../../core/dispatch';
 import { transact, type Tx } from '../../core/transaction';
+import { releasePhotos } from '../photos/removal';
 import { listInDirectory } from '../wardrobes/directory';
 import { requireAvailableEmail } from './authUsers';
+import { inheritFormerAccounts } from './formerAccounts';
 
 async function claimNickname(tx: Tx, userId: string, nickname: string) {
   const key = nicknameKey(nickname);
@@ -45,6 +48,7 @@ export const createProfile: Handler<'account', 'createProfile'> = async (
       followedIds: [],
       blockedIds: [],
     });
+    await inheritFormerAccounts(tx, id, email);
   });
 };
 
@@ -56,4 +60,12 @@ export const changeNickname: Handler<'account', 'changeNickname'> = (ctx, { id }
     if (formerKey !== nicknameKey(nickname)) tx.delete('nicknames', formerKey);
     tx.update('users', id, { nickname });
     listInDirectory(tx, { ...user, nickname });
+  });
+
+export const changeAvatar: Handler<'account', 'changeAvatar'> = (ctx, { id }, { avatarKey }) =>
+  transact(ctx, async (tx) => {
+    const user = await tx.get('users', id);
+    requireOwnPhotos(user, [avatarKey]);
+    tx.update('users', id, { avatarKey });
+    releasePhotos(tx, [user.avatarKey], [avatarKey]);
   });

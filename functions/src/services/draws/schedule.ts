@@ -5,6 +5,8 @@ import { requireOwnPhotos } from '../../core/caller';
 import type { Handler } from '../../core/dispatch';
 import { transact } from '../../core/transaction';
 import type { Sweep } from '../../workers/jobs';
+import { getPhotoKeys } from '../photos/references';
+import { releasePhotos } from '../photos/removal';
 
 /** The two stored fields that follow from a draw's window. */
 export function stateFields(window: DrawWindow, now: Date) {
@@ -22,9 +24,10 @@ export const saveDraw: Handler<'admin', 'saveDraw'> = (ctx, operator, terms) =>
     if (isDeepStrictEqual(draw, stored)) return;
     if (stored && hasEnded(stored, tx.now)) throw new Refusal('draw_closed');
 
-    const kept = stored ? [...stored.photoKeys, stored.thumbnailKey] : [];
-    const added = [...terms.photoKeys, terms.thumbnailKey].filter((key) => !kept.includes(key));
-    requireOwnPhotos(operator, added);
+    const storedKeys = stored ? getPhotoKeys(stored) : [];
+    const addedKeys = getPhotoKeys(draw).filter((key) => !storedKeys.includes(key));
+    requireOwnPhotos(operator, addedKeys);
+    releasePhotos(tx, storedKeys, getPhotoKeys(draw));
     tx.set('draws', draw.id, { ...draw, ...stateFields(draw, tx.now) });
   });
 

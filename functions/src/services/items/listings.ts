@@ -16,6 +16,8 @@ import type { Handler } from '../../core/dispatch';
 import { transact, type Tx } from '../../core/transaction';
 import { enqueue } from '../../workers/jobs';
 import { placeInMarket, takeOutOfMarket } from '../markets/placement';
+import { getPhotoKeys } from '../photos/references';
+import { releasePhotos } from '../photos/removal';
 import { requireGoodStanding } from '../trust/standing';
 import { announceNewItem } from '../wardrobes/newItem';
 import { dropLikesJob } from './likes';
@@ -65,6 +67,7 @@ export const edit: Handler<'items', 'edit'> = (ctx, seller, { itemId, ...changes
     }
     checkListing(seller, edited, tx.now);
     updateItem(tx, item, { ...storedListing(edited), updatedAt: tx.now });
+    releasePhotos(tx, getPhotoKeys(item), getPhotoKeys(edited));
   });
 
 /** Deletes an item that has no order, with its place in a market and its likes. */
@@ -84,6 +87,7 @@ export const remove: Handler<'items', 'remove'> = (ctx, seller, { itemId }) =>
     await requireGoodStanding(tx, seller.id);
 
     await deleteItem(tx, item);
+    releasePhotos(tx, getPhotoKeys(item));
     if (seller.wardrobe.pinnedItemIds.includes(itemId)) {
       tx.merge('users', seller.id, { wardrobe: { pinnedItemIds: FieldValue.arrayRemove(itemId) } });
     }

@@ -12,6 +12,7 @@ import { requireOwnPhotos } from '../../core/caller';
 import type { Handler } from '../../core/dispatch';
 import { transact, type Tx } from '../../core/transaction';
 import { enqueue } from '../../workers/jobs';
+import { releasePhotos } from '../photos/removal';
 import { requireGoodStanding } from '../trust/standing';
 import { announcementJob, tellThoseWaiting } from './news';
 import { requireOwnMarket } from './ownership';
@@ -61,6 +62,7 @@ export const saveMarket: Handler<'wardrobes', 'saveMarket'> = (ctx, seller, inpu
     }
     const market = { ...requireOwnMarket(seller, stored), ...details };
     tx.update('markets', id, details);
+    releasePhotos(tx, [stored.coverKey], [market.coverKey]);
     if (opensAt.getTime() !== market.opensAt.getTime()) await moveMarket(tx, market, opensAt);
   });
 
@@ -116,5 +118,6 @@ export const dissolveMarket: Handler<'wardrobes', 'dissolveMarket'> = async (
       opensAt: null,
     }));
     tx.delete('markets', marketId);
+    releasePhotos(tx, [market.coverKey]);
   });
 };

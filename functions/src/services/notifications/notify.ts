@@ -47,6 +47,8 @@ export const deliveryJob: JobKind<Notification> = {
   async run(ctx, notification) {
     const reader = await ctx.db.find('accounts', notification.userId);
     if (reader) await deliver(ctx, notification, reader);
+    // A refund can complete after its buyer's account was deleted.
+    else await ctx.db.doc('notifications', notification.id).delete();
   },
 };
 

@@ -3,12 +3,16 @@ import { FieldPath } from 'firebase-admin/firestore';
 import type { Handler } from '../../core/dispatch';
 import { transact } from '../../core/transaction';
 import type { JobKind } from '../../workers/jobs';
+import { hasFormerAccountUsedCoupon } from '../accounts/formerAccounts';
 
 export const claimCoupon: Handler<'events', 'claimCoupon'> = async (
   ctx,
   member,
   { promotionId },
 ) => {
+  if (await hasFormerAccountUsedCoupon(ctx.db, member.id, promotionId)) {
+    throw new Refusal('coupon_used_before');
+  }
   const couponId = idOf(member.id, promotionId);
   // Read without a lock, so that a rush of claims never holds up someone who is paying.
   const uses = await ctx.db.find('promotionUses', promotionId);

@@ -3,6 +3,7 @@ import { requireOwnPhotos } from '../../core/caller';
 import type { Handler } from '../../core/dispatch';
 import { transact } from '../../core/transaction';
 import { enqueue } from '../../workers/jobs';
+import { releasePhotos } from '../photos/removal';
 import { couponExpiryJob } from './coupons';
 
 export const savePromotion: Handler<'admin', 'savePromotion'> = (ctx, operator, promotion) =>
@@ -13,6 +14,7 @@ export const savePromotion: Handler<'admin', 'savePromotion'> = (ctx, operator, 
     if (bannerKey !== stored?.bannerKey) requireOwnPhotos(operator, [bannerKey]);
 
     tx.set('promotions', id, promotion);
+    releasePhotos(tx, [stored?.bannerKey], [bannerKey]);
     if (stored && stored.endsAt.getTime() !== endsAt.getTime())
       enqueue(tx, couponExpiryJob, id, { promotionId: id, expiresAt: endsAt });
   });

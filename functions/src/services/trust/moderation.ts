@@ -7,6 +7,7 @@ import {
 } from '@danchu/domain';
 import type { Handler } from '../../core/dispatch';
 import { transact, type Tx } from '../../core/transaction';
+import { suspendDeletedSeller } from '../accounts/formerAccounts';
 import { updateItem } from '../items/store';
 import { notify } from '../notifications/notify';
 import { requireImpartial } from './impartial';
@@ -21,13 +22,14 @@ async function hideItem(tx: Tx, itemId: string, reason: string) {
   notify(tx, item.sellerId, { type: 'item_hidden', payload }, itemId);
 }
 
-/** A subject that is gone by now needs nothing done, and its case still closes. */
+/** An item or review that is gone by now needs nothing done, and its case still closes. */
 async function carryOut(tx: Tx, reportCase: ReportCase, outcome: ReportOutcome, reason: string) {
   const { subject, subjectId, sellerId, orderId } = reportCase;
   if (outcome === 'hide') await (subject === 'item' ? hideItem : hideReview)(tx, subjectId, reason);
   if (outcome === 'remove_answer') await removeAnswer(tx, subjectId, reason);
-  if (outcome === 'suspend' && (await tx.find('users', sellerId))) {
-    await suspendSeller(tx, sellerId, { reason, orderId });
+  if (outcome === 'suspend') {
+    if (await tx.find('users', sellerId)) await suspendSeller(tx, sellerId, { reason, orderId });
+    else await suspendDeletedSeller(tx, sellerId, { reason, orderId });
   }
 }
 

@@ -13,6 +13,7 @@ import {
 import { requireOwnPhotos } from '../../core/caller';
 import type { Handler } from '../../core/dispatch';
 import { transact, type Tx } from '../../core/transaction';
+import { releasePhotos } from '../photos/removal';
 import { confirmedPurchaseOf } from './reviews';
 
 type Facts = Pick<ReportCase, 'sellerId' | 'exhibit' | 'partyIds'>;
@@ -54,12 +55,14 @@ async function file(
   const known = await tx.find('reportCases', caseId);
   const open = known?.state === 'open' ? known : undefined;
   const isCounted = open && earlier && earlier.createdAt >= open.openedAt;
+  const exhibit = open?.exhibit ?? subject.exhibit;
 
+  if (known) releasePhotos(tx, known.exhibit.photoKeys, exhibit.photoKeys);
   tx.set('reports', report.id, { ...report, caseId, createdAt: tx.now });
   tx.set('reportCases', caseId, {
     ...subject,
     id: caseId,
-    exhibit: open?.exhibit ?? subject.exhibit,
+    exhibit,
     partyIds: union(known?.partyIds, subject.partyIds),
     orderId: report.orderId ?? open?.orderId ?? null,
     reportCount: (open?.reportCount ?? 0) + (isCounted ? 0 : 1),

@@ -2,13 +2,22 @@ import { MAX_PINS, Refusal } from '@danchu/domain';
 import { requireOwnPhotos } from '../../core/caller';
 import type { Handler } from '../../core/dispatch';
 import { transact } from '../../core/transaction';
+import { releasePhotos } from '../photos/removal';
 
 export const editWardrobe: Handler<'wardrobes', 'editWardrobe'> = async (ctx, owner, changes) => {
   requireOwnPhotos(owner, [changes.coverKey ?? null]);
   const fields = Object.entries(changes)
     .filter(([, value]) => value !== undefined)
     .map(([name, value]) => [`wardrobe.${name}`, value]);
-  if (fields.length > 0) await ctx.db.doc('users', owner.id).update(Object.fromEntries(fields));
+  if (fields.length === 0) return;
+
+  await transact(ctx, async (tx) => {
+    if (changes.coverKey !== undefined) {
+      const { wardrobe } = await tx.get('users', owner.id);
+      releasePhotos(tx, [wardrobe.coverKey], [changes.coverKey]);
+    }
+    tx.update('users', owner.id, Object.fromEntries(fields));
+  });
 };
 
 export const pin: Handler<'wardrobes', 'pin'> = (ctx, owner, { itemId, pinned }) =>

@@ -5,7 +5,7 @@ const TASKS = [
   ['payment', ['watch_payment']],
   ['refund', ['refund']],
   ['payout', ['start_payout', 'transfer', 'resume_payouts']],
-  ['deadline', ['order_deadline']],
+  ['deadline', ['order_deadline', 'eraseOrderAddresses']],
   ['parcel', ['track_parcel']],
   ['reconcile', ['reconcile']],
   [
@@ -22,7 +22,8 @@ const TASKS = [
     ],
   ],
   ['standing', ['standingItems', 'standingOrders', 'standingPayouts', 'marketStanding']],
-  ['account', ['forgetMember']],
+  ['account', ['forgetMember', 'expireFormerAccount']],
+  ['photos', ['removePhotos', 'scheduleDepartedPhotos']],
   ['draw', ['resumeDraw']],
 ] as const;
 

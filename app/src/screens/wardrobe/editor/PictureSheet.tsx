@@ -1,6 +1,6 @@
 import { mediaKeyField } from '@danchu/domain';
 import * as v from 'valibot';
-import { call, commit, updating } from '../../../api';
+import { call } from '../../../api';
 import { FormSheet } from '../../../components/forms/FormSheet';
 import { useSchemaForm } from '../../../components/forms/useSchemaForm';
 import { PhotoField } from '../../../components/photos/PhotoField';
@@ -22,7 +22,7 @@ export function PictureSheet({ part, onClose }: { part: 'cover' | 'avatar'; onCl
     defaultValues: { key: part === 'cover' ? user.wardrobe.coverKey : user.avatarKey },
     async onSubmit({ key }) {
       if (part === 'cover') await call('wardrobes', 'editWardrobe', { coverKey: key });
-      else await commit(updating('users', user.id, { avatarKey: key }));
+      else await call('account', 'changeAvatar', { avatarKey: key });
       onClose();
     },
   });
