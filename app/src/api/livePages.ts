@@ -16,10 +16,12 @@ interface Page<T> {
 }
 
 /**
- * After a restart, listeners resume at once for this many leading rows. Later pages resume when one
- * of their rows is visible, so returning to a list costs the same however far it was scrolled.
+ * Whether a page other than the first needs its listener after a restart. Firestore bills a resumed
+ * listener as a new query, so a page waits until one of its `rows` is visible. `visibleIds` is null
+ * for a list that renders every row. An empty page has no row that could become visible.
  */
-export const ALWAYS_LIVE_ROW_COUNT = 200;
+export const shouldResumePage = (rows: Row[], visibleIds: Set<string> | null): boolean =>
+  visibleIds === null || rows.length === 0 || rows.some(({ id }) => visibleIds.has(id));
 
 export interface LivePagesState<T> {
   rows: T[] | undefined;
@@ -47,7 +49,7 @@ export function createLivePages<T extends Row>(query: QueryDescription<T>) {
   const store = createStore<LivePagesState<T>>(() => NOTHING_YET);
   /** Set while listening. */
   let onError: ((error: Error) => void) | null = null;
-  let visibleIds = new Set<string>();
+  let visibleIds: Set<string> | null = null;
 
   function publish() {
     const lastRows = pages.at(-1)?.rows;
@@ -91,9 +93,7 @@ export function createLivePages<T extends Row>(query: QueryDescription<T>) {
   function resumePages() {
     for (const [index, page] of pages.entries()) {
       if (page.stop) continue;
-      const isLeading = index * query.limit < ALWAYS_LIVE_ROW_COUNT;
-      const isVisible = page.rows?.some(({ id }) => visibleIds.has(id));
-      if (isLeading || isVisible || !page.rows?.length) follow(page);
+      if (index === 0 || shouldResumePage(page.rows ?? [], visibleIds)) follow(page);
     }
   }
 

@@ -8,6 +8,7 @@ import { ErrorMessage } from './ErrorMessage';
 import { Loading, ReadView } from './ReadView';
 import { RecycledList, type ListHandle } from './RecycledList';
 import { useRefresh } from './useRefresh';
+import { useVisibleRows } from './useVisibleRows';
 
 export interface PagedListProps<T> extends Pick<
   FlashListProps<T>,
@@ -49,6 +50,7 @@ export function PagedList<T extends { id: string }>({
   ...rest
 }: PagedListProps<T>) {
   const refresh = useRefresh(pages.retry);
+  const reportVisibleRows = useVisibleRows(pages);
   const renderCell = useCallback(
     ({ item, index }: { item: T; index: number }) => (
       <View style={[styles.cell, { paddingBottom: gap }]}>
@@ -69,9 +71,7 @@ export function PagedList<T extends { id: string }>({
       numColumns={columns}
       onEndReached={pages.moreError ? undefined : pages.loadMore}
       onEndReachedThreshold={1}
-      onViewableItemsChanged={({ viewableItems }) =>
-        pages.setVisibleIds?.(viewableItems.map(({ key }) => key))
-      }
+      onViewableItemsChanged={reportVisibleRows}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -33,6 +33,8 @@ export const marketsOf = (sellerId: string, { asOwner }: { asOwner: boolean }) =
     limit: 6,
   });
 
+export const MARKET_PAGE_SIZE = 30;
+
 /** Before a market is announced, only its owner may ask. */
 export const piecesIn = ({ id, sellerId, state }: Market) =>
   queryOf('items', {
@@ -41,7 +43,7 @@ export const piecesIn = ({ id, sellerId, state }: Market) =>
       state === 'announced' ? ['listed', '==', true] : ['sellerId', '==', sellerId],
     ],
     orderBy: [['listedAt', 'desc']],
-    limit: 30,
+    limit: MARKET_PAGE_SIZE,
   });
 
 export const countLeftIn = (marketId: string) =>

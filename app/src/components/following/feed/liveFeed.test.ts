@@ -206,8 +206,8 @@ describe('after a restart with 310 pieces loaded', () => {
     return { feed, catalogue };
   }
 
-  test('only the first 200 pieces and the visible last page are read', () => {
-    expect(restartLongFeed().catalogue.reads).toHaveLength(200 + 10);
+  test('only the first page and the visible last page are read', () => {
+    expect(restartLongFeed().catalogue.reads).toHaveLength(FEED_PAGE_SIZE + 10);
   });
 
   test('a page that becomes visible receives the changes it missed', () => {

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand';
-import { ALWAYS_LIVE_ROW_COUNT } from '../../../api/livePages';
+import { shouldResumePage } from '../../../api/livePages';
 import { FEED_PAGE_SIZE, mergeGroups, type Piece } from './merge';
 import { isAtOrAbove, type Stretch } from './stretches';
 
@@ -41,7 +41,7 @@ export function createLiveFeed<T extends Piece>() {
   let wanted = FEED_PAGE_SIZE;
   /** Set while the feed is in view. */
   let listen: Listen<T> | null = null;
-  let visibleIds = new Set<string>();
+  let visibleIds: Set<string> | null = null;
 
   const allStretches = () => groups.flatMap(({ stretches }) => stretches);
 
@@ -66,13 +66,12 @@ export function createLiveFeed<T extends Piece>() {
   }
 
   function resumeStretches() {
-    const lastLeadingPiece = store.getState().pieces?.[ALWAYS_LIVE_ROW_COUNT - 1];
+    const firstPageEnd = store.getState().pieces?.[FEED_PAGE_SIZE - 1];
     for (const stretch of allStretches()) {
       if (stretch.stop) continue;
       const { after, pieces } = stretch;
-      const isLeading = !after || !lastLeadingPiece || !isAtOrAbove(lastLeadingPiece, after);
-      const isVisible = pieces.some(({ id }) => visibleIds.has(id));
-      if (isLeading || isVisible || pieces.length === 0) open(stretch);
+      const isInFirstPage = !after || !firstPageEnd || !isAtOrAbove(firstPageEnd, after);
+      if (isInFirstPage || shouldResumePage(pieces, visibleIds)) open(stretch);
     }
   }
 
