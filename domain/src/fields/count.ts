@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { problem } from '../calls/refusals';
-import { normalizeNumericInput } from './numericInput';
+import { normalizeNumericInput, requiredNumericInput } from './numericInput';
 
 const TYPED_COUNT = /^(\d+|\d{1,3}(?:,\d{3})+) ?[%명개회번]?$/;
 
@@ -13,8 +13,7 @@ function parseCount(typed: string | number): number | null {
 export const countField = ({ max }: { max: number }) => {
   const outOfRange = problem('count_out_of_range', { max });
   return v.pipe(
-    v.union([v.string(), v.number()], problem('required')),
-    v.check((typed) => String(typed).trim() !== '', problem('required')),
+    requiredNumericInput,
     v.transform(parseCount),
     v.number(outOfRange),
     v.minValue(1, outOfRange),

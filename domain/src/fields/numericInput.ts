@@ -1,3 +1,6 @@
+import * as v from 'valibot';
+import { problem } from '../calls/refusals';
+
 const MAX_NUMERIC_INPUT_LENGTH = 40;
 
 /**
@@ -8,3 +11,19 @@ export function normalizeNumericInput(input: string | number): string {
   const text = String(input).trim();
   return text.length > MAX_NUMERIC_INPUT_LENGTH ? text : text.normalize('NFKC');
 }
+
+const isBlank = (input: string | number) => String(input).trim() === '';
+
+/** The first step of a required numeric field: a number, or text that is not blank. */
+export const requiredNumericInput = v.pipe(
+  v.union([v.string(), v.number()], problem('required')),
+  v.check((input) => !isBlank(input), problem('required')),
+);
+
+/** Gives null for missing or blank input, and checks any other with `field`. */
+export const optionalNumericInput = (field: v.GenericSchema<string | number, number>) =>
+  v.pipe(
+    v.nullish(v.union([v.string(), v.number()]), ''),
+    v.transform((input) => (isBlank(input) ? null : input)),
+    v.nullable(field),
+  );

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { problem } from '../calls/refusals';
-import { normalizeNumericInput } from './numericInput';
+import { normalizeNumericInput, requiredNumericInput } from './numericInput';
 
 // A Korean Windows keyboard's ₩ key types a backslash.
 const TYPED_WON = /^(?:[₩\\]|KRW)? ?(\d+|\d{1,3}(?:[, ]\d{3})+) ?(?:원|won|KRW)?$/i;
@@ -14,8 +14,7 @@ export function parseWon(typed: string | number): number | null {
 
 export const wonField = ({ min, max }: { min: number; max: number }) =>
   v.pipe(
-    v.union([v.string(), v.number()], problem('required')),
-    v.check((typed) => String(typed).trim() !== '', problem('required')),
+    requiredNumericInput,
     v.transform(parseWon),
     v.number(problem('not_whole_won')),
     v.minValue(min, problem('amount_too_low', { minWon: min })),

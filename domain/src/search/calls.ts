@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { action, returns } from '../calls/action';
 import { problem } from '../calls/refusals';
-import { choiceField, idField, lineField, wonField } from '../fields';
+import { choiceField, idField, lineField, optionalNumericInput, wonField } from '../fields';
 import { CATEGORIES, CONDITIONS, type Item } from '../items/documents';
 import { MAX_BRAND_LENGTH, MAX_SIZE_LENGTH } from '../items/listing';
 
@@ -18,11 +18,7 @@ export const SEARCH_READ_CAP = 100;
 /** `<listedAt in milliseconds>:<price>:<item id>` */
 const CURSOR = /^\d{1,14}:\d{1,9}:(.+)$/;
 
-const priceBoundField = v.pipe(
-  v.nullish(v.union([v.string(), v.number()]), ''),
-  v.transform((typed) => (String(typed).trim() === '' ? null : typed)),
-  v.nullable(wonField({ min: 0, max: Number.MAX_SAFE_INTEGER })),
-);
+const priceBoundField = optionalNumericInput(wonField({ min: 0, max: Number.MAX_SAFE_INTEGER }));
 
 /** What the filter sheet and the server both check. An empty field filters nothing. */
 export const searchSchema = v.pipe(

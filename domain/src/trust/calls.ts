@@ -8,6 +8,7 @@ import {
   paragraphsField,
   photoKeysField,
   reasonField,
+  requiredNumericInput,
 } from '../fields';
 import { parseFollowers, PLATFORM_IDS, readProfile } from './handles';
 import { REPORT_OUTCOMES, REPORT_REASONS, REPORT_SUBJECTS } from './reports';
@@ -47,8 +48,7 @@ const applicationSchema = v.pipe(
     platform: v.nullish(choiceField(PLATFORM_IDS), null),
     socialHandle: lineField({ max: 500 }),
     followerClaim: v.pipe(
-      v.union([v.string(), v.number()], problem('required')),
-      v.check((typed) => String(typed).trim() !== '', problem('required')),
+      requiredNumericInput,
       v.transform(parseFollowers),
       v.number(problem('invalid_follower_count')),
       v.maxValue(MAX_FOLLOWER_CLAIM, problem('invalid_follower_count')),

@@ -1,21 +1,13 @@
 import { notice } from '../notices/notice';
 import { paths } from '../notices/paths';
+import { aboutOrder, type OrderSubject } from '../orders/notices';
 
 interface Reasoned {
   reason: string;
 }
 
-interface AboutOrder {
-  orderId: string;
-  title: string;
-}
-
 const aboutBadge = { topic: 'account', path: paths.verification } as const;
 const aboutStanding = { topic: 'account', mailed: true, path: paths.sellerRecord } as const;
-const aboutOrder = {
-  topic: 'orders',
-  path: ({ orderId }: AboutOrder) => paths.order(orderId),
-} as const;
 
 export const trustNotices = {
   application_approved: notice<{ handle: string }>({
@@ -43,17 +35,17 @@ export const trustNotices = {
     ko: ({ reason }) => ['인플루언서 인증이 해제됐어요', `사유: ${reason}`],
     en: ({ reason }) => ['Your influencer badge was removed', `Reason: ${reason}`],
   }),
-  review_received: notice<AboutOrder>({
+  review_received: notice<OrderSubject>({
     ...aboutOrder,
     ko: ({ title }) => ['새 후기가 도착했어요', `‘${title}’ 후기에 답글을 한 번 남길 수 있어요.`],
     en: ({ title }) => ['You have a new review', `You can answer the review of “${title}” once.`],
   }),
-  review_answered: notice<AboutOrder>({
+  review_answered: notice<OrderSubject>({
     ...aboutOrder,
     ko: ({ title }) => ['판매자가 답글을 남겼어요', `‘${title}’ 후기에 달린 답글을 확인해 보세요.`],
     en: ({ title }) => ['The seller answered', `Read the answer to your review of “${title}”.`],
   }),
-  review_hidden: notice<AboutOrder & Reasoned>({
+  review_hidden: notice<OrderSubject & Reasoned>({
     ...aboutOrder,
     ko: ({ title, reason }) => ['후기가 숨김 처리됐어요', `‘${title}’ 후기예요. 사유: ${reason}`],
     en: ({ title, reason }) => [
@@ -61,7 +53,7 @@ export const trustNotices = {
       `It was of “${title}”. Reason: ${reason}`,
     ],
   }),
-  answer_removed: notice<AboutOrder & Reasoned>({
+  answer_removed: notice<OrderSubject & Reasoned>({
     ...aboutOrder,
     ko: ({ title, reason }) => [
       '답글이 삭제됐어요',
@@ -118,7 +110,7 @@ export const trustNotices = {
       `Unshipped orders are refunded, and your payouts stay held. Reason: ${reason}`,
     ],
   }),
-  seller_under_review: notice<AboutOrder>({
+  seller_under_review: notice<OrderSubject>({
     ...aboutOrder,
     mailed: true,
     ko: ({ title }) => [
