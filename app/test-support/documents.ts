@@ -1,4 +1,5 @@
-import { after, DAY, EMPTY_RECORD, EMPTY_WARDROBE, listingSchema, newItem } from '@danchu/domain';
+import { after, DAY, EMPTY_RECORD, EMPTY_WARDROBE, listingSchema } from '@danchu/domain';
+import { newItem } from '@danchu/domain/src/indexing';
 import * as v from 'valibot';
 
 const now = new Date();

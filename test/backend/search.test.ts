@@ -5,13 +5,13 @@ import {
   CONDITIONS,
   HOUR,
   listingSchema,
-  newItem,
   SEARCH_PAGE_SIZE,
   SEARCH_READ_CAP,
   SEARCH_SORTS,
   type Fields,
   type Item,
 } from '@danchu/domain';
+import { newItem } from '@danchu/domain/src/indexing';
 import fc from 'fast-check';
 import * as v from 'valibot';
 import { describe, expect, test, vi } from 'vitest';

@@ -1,4 +1,5 @@
-import { EMPTY_WARDROBE, nameKeysOf } from '@danchu/domain';
+import { EMPTY_WARDROBE } from '@danchu/domain';
+import { nameKeysOf } from '@danchu/domain/src/indexing';
 import { describe, expect, test } from 'vitest';
 import type { Member } from '../support/marketplace';
 import { openShop, refusalOf, sharedShop, type Shop } from '../support/shop';

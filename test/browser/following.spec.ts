@@ -1,4 +1,5 @@
-import { idOf, nameKeysOf } from '@danchu/domain';
+import { idOf } from '@danchu/domain';
+import { nameKeysOf } from '@danchu/domain/src/indexing';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/browser';
 import { getButton, getTabLink, getText } from '../support/locators';

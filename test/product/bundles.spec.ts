@@ -39,15 +39,16 @@ for (const platform of ['ios', 'android', 'web']) {
   });
 }
 
-test('the web entry scripts hold none of the packages that load on demand', () => {
+test('the web entry scripts hold none of the modules that load on demand', () => {
   const entryScripts = read(EXPORTED_APP, 'index.html').match(/_expo\/[^"]+\.js/g)!;
   const sources = entryScripts.flatMap(
     (script): string[] => JSON.parse(read(EXPORTED_APP, `${script}.map`)).sources,
   );
-  const onDemandPackages = /node_modules\/(@firebase|react-hook-form|react-native-reanimated)\//;
+  const onDemandModules =
+    /\/(@firebase|react-hook-form|react-native-reanimated)\/|\/brandTable\.ts$/;
 
   expect(sources).toContainEqual(expect.stringContaining('node_modules/react-dom/'));
-  expect(sources.filter((source) => onDemandPackages.test(source))).toEqual([]);
+  expect(sources.filter((source) => onDemandModules.test(source))).toEqual([]);
 });
 
 test('the built functions hold no stand-in or test login', () => {

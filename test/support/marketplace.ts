@@ -1,7 +1,6 @@
 import type { Call } from '@danchu/dev/src/calls';
 import type { Settlement } from '@danchu/dev/src/standIns/gateway/gateway';
 import {
-  newItem,
   type CollectionName,
   type Collections,
   type Item,
@@ -10,6 +9,7 @@ import {
   type Purchase,
   type Role,
 } from '@danchu/domain';
+import { newItem } from '@danchu/domain/src/indexing';
 import type { Database } from '@danchu/functions/core/database';
 import { buildSearchEntries } from '@danchu/functions/services/search/entries';
 import type { Auth } from 'firebase-admin/auth';

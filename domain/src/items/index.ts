@@ -2,4 +2,3 @@ export * from './availability';
 export * from './calls';
 export * from './documents';
 export * from './listing';
-export * from './newItem';

@@ -1,4 +1,3 @@
 export * from './calls';
-export * from './directory';
 export * from './documents';
 export * from './followerHistory';

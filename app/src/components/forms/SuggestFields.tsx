@@ -1,4 +1,5 @@
-import { suggestBrands, suggestSizes } from '@danchu/domain';
+import { suggestSizes } from '@danchu/domain';
+import { suggestBrands } from '@danchu/domain/src/indexing';
 import type { FieldValues } from 'react-hook-form';
 import { useLocale } from '../../i18n';
 import { TextField, type TextFieldProps } from './TextField';

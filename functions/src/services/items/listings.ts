@@ -3,13 +3,12 @@ import {
   hasOrder,
   dayOf,
   listingOf,
-  newItem,
   Refusal,
-  storedListing,
   type Item,
   type Listing,
   type User,
 } from '@danchu/domain';
+import { newItem, storedListing } from '@danchu/domain/src/indexing';
 import { FieldValue } from 'firebase-admin/firestore';
 import { requireOwnPhotos } from '../../core/caller';
 import type { Handler } from '../../core/dispatch';

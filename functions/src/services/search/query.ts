@@ -1,4 +1,5 @@
-import { brandKeyOf, sizeKeyOf, type Item, type SearchRequest } from '@danchu/domain';
+import { sizeKeyOf, type Item, type SearchRequest } from '@danchu/domain';
+import { brandKeyOf } from '@danchu/domain/src/indexing';
 import { FieldPath, type Query } from 'firebase-admin/firestore';
 import type { Database } from '../../core/database';
 import { encodeEntryId, formatCursor, getEntryIdBounds, parseCursor, SORT_ORDERS } from './order';

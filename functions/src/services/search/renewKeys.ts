@@ -1,4 +1,4 @@
-import { SEARCH_VERSION, storedListing } from '@danchu/domain';
+import { SEARCH_VERSION, storedListing } from '@danchu/domain/src/indexing';
 import { transact } from '../../core/transaction';
 import type { Sweep } from '../../workers/jobs';
 import { updateItem } from '../items/store';

@@ -1,14 +1,12 @@
 import {
-  hasEveryWord,
   isAwaitingMarket,
   SEARCH_PAGE_SIZE,
   SEARCH_READ_CAP,
-  selectQueryGrams,
-  splitSearchWords,
   type Item,
   type SearchPage,
   type SearchRequest,
 } from '@danchu/domain';
+import { hasEveryWord, selectQueryGrams, splitSearchWords } from '@danchu/domain/src/indexing';
 import type { Handler } from '../../core/dispatch';
 import { hasEntriesForAllItems } from './entries';
 import { createEntryReader, createItemReader, type CandidateReader } from './query';

@@ -1,4 +1,5 @@
-import { nameKeysOf, readNameQuery, type User } from '@danchu/domain';
+import { type User } from '@danchu/domain';
+import { nameKeysOf, readNameQuery } from '@danchu/domain/src/indexing';
 import { FieldPath } from 'firebase-admin/firestore';
 import type { Context } from '../../core/context';
 import type { Handler } from '../../core/dispatch';
