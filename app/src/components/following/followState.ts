@@ -13,7 +13,7 @@ interface Change {
 /** What this visit's taps did to one follow. */
 interface Taps {
   /** The last tap, until the account shows the same. */
-  wish?: boolean;
+  optimisticValue?: boolean;
   changes: Change[];
 }
 
@@ -22,9 +22,44 @@ const useTaps = create<Record<string, Taps | undefined>>(() => ({}));
 const isOnAccount = ({ account }: Session, influencerId: string) =>
   account?.followedIds.includes(influencerId) ?? false;
 
+const getTaps = (key: string): Taps => useTaps.getState()[key] ?? { changes: [] };
+
+const updateTaps = (key: string, fields: Partial<Taps>) =>
+  useTaps.setState({ [key]: { ...getTaps(key), ...fields } });
+
+const isCallPending = (key: string) =>
+  getTaps(key).changes.some(({ changedAt }) => changedAt === null);
+
+/** Sends one call. If it fails, the optimistic state is rolled back. */
+async function sendChange(key: string, influencerId: string, following: boolean) {
+  const { changes } = getTaps(key);
+  const wasFollowing = !following;
+  updateTaps(key, { changes: [...changes, { wasFollowing, changedAt: null }] });
+  try {
+    const action = following ? 'follow' : 'unfollow';
+    const { changedAt } = await call('wardrobes', action, { influencerId });
+    updateTaps(key, { changes: [...changes, { wasFollowing, changedAt }] });
+  } catch (error) {
+    updateTaps(key, { optimisticValue: undefined, changes });
+    throw error;
+  }
+}
+
+/** Clears `optimisticValue` once the account reports `following`, unless a later tap replaced it. */
+function clearOptimisticValueWhenStored(key: string, influencerId: string, following: boolean) {
+  const checkSession = (session: Session) => {
+    const isSuperseded = isCallPending(key) || getTaps(key).optimisticValue !== following;
+    if (!isSuperseded && isOnAccount(session, influencerId) !== following) return;
+    unsubscribe();
+    if (!isSuperseded) updateTaps(key, { optimisticValue: undefined });
+  };
+  const unsubscribe = useSession.subscribe(checkSession);
+  checkSession(useSession.getState());
+}
+
 /**
- * Shows the change on every screen at once, and takes it back if the call fails. Calls go one at a
- * time, so the last of several quick taps is the one that stands.
+ * Shows the change on every screen at once, and rolls it back if the call fails. Calls are sent
+ * one at a time until the server has the value of the last tap.
  */
 export async function setFollowing(
   memberId: string,
@@ -32,36 +67,20 @@ export async function setFollowing(
   following: boolean,
 ): Promise<void> {
   const key = idOf(memberId, influencerId);
-  const taps = (): Taps => useTaps.getState()[key] ?? { changes: [] };
-  const note = (change: Partial<Taps>) => useTaps.setState({ [key]: { ...taps(), ...change } });
-  const isSending = () => taps().changes.some(({ changedAt }) => changedAt === null);
-
+  const displayedValue =
+    getTaps(key).optimisticValue ?? isOnAccount(useSession.getState(), influencerId);
   // A Follow tapped before sign-in may turn out to be there already.
-  if ((taps().wish ?? isOnAccount(useSession.getState(), influencerId)) === following) return;
-  note({ wish: following });
-  if (isSending()) return;
-  const { changes } = taps();
-  const wasFollowing = !following;
-  note({ changes: [...changes, { wasFollowing, changedAt: null }] });
-  try {
-    const action = following ? 'follow' : 'unfollow';
-    const { changedAt } = await call('wardrobes', action, { influencerId });
-    note({ changes: [...changes, { wasFollowing, changedAt }] });
-  } catch (error) {
-    note({ wish: undefined, changes });
-    throw error;
+  if (displayedValue === following) return;
+  updateTaps(key, { optimisticValue: following });
+  if (isCallPending(key)) return;
+
+  let serverValue = displayedValue;
+  while (getTaps(key).optimisticValue === !serverValue) {
+    await sendChange(key, influencerId, !serverValue);
+    serverValue = !serverValue;
   }
   void refresh(followOf(memberId, influencerId));
-  if (taps().wish === wasFollowing) return setFollowing(memberId, influencerId, wasFollowing);
-
-  const handOver = (session: Session) => {
-    const isOvertaken = isSending() || taps().wish !== following;
-    if (!isOvertaken && isOnAccount(session, influencerId) !== following) return;
-    stop();
-    if (!isOvertaken) note({ wish: undefined });
-  };
-  const stop = useSession.subscribe(handOver);
-  handOver(useSession.getState());
+  clearOptimisticValueWhenStored(key, influencerId, serverValue);
 }
 
 function useTapsOn(influencerId: string) {
@@ -71,7 +90,7 @@ function useTapsOn(influencerId: string) {
 
 export function useIsFollowing(influencerId: string): boolean {
   const stored = useSession((session) => isOnAccount(session, influencerId));
-  return useTapsOn(influencerId)?.wish ?? stored;
+  return useTapsOn(influencerId)?.optimisticValue ?? stored;
 }
 
 /** The stored count, which may be a minute old, with the member's own taps since. */
