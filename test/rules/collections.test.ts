@@ -19,6 +19,7 @@ const ACCESS = [
   ['nicknames', 'name', mine, NO_ONE, NO_ONE],
   ['signInCodes', 'owner', mine, NO_ONE, NO_ONE],
   ['departures', 'owner', mine, NO_ONE, NO_ONE],
+  ['formerAccounts', 'former', { successorId: 'owner' }, NO_ONE, NO_ONE],
   ['notifications', 'owner_n1', mine, OWNER, OWNER],
 
   ['items', 'listed', { sellerId: 'owner', listed: true }, EVERYONE, EVERYONE],
@@ -74,6 +75,7 @@ const ACCESS = [
   ['calendars', 'kr', mine, OPERATOR, OPERATOR],
   ['jobs', 'refund_p1', mine, OPERATOR, OPERATOR],
   ['operatorLog', 'l1', { operatorId: 'owner' }, OPERATOR, OPERATOR],
+  ['photoReleases', 'r1', { uploaderId: 'owner' }, NO_ONE, NO_ONE],
   ['rateLimits', 'owner_publish', mine, NO_ONE, NO_ONE],
 ];
 
