@@ -20,9 +20,14 @@ const ACTIONS = {
   receive_return: 'receiveReturn',
 } as const;
 
+type StepEvent = keyof typeof ACTIONS;
+
+/** Events by which the member forfeits a payout or a refund. */
+const DESTRUCTIVE_EVENTS: StepEvent[] = ['seller_cancel', 'release', 'refund'];
+
 interface Props
   extends OrderProps, Pick<ComponentProps<typeof Button>, 'variant' | 'small' | 'style'> {
-  event: keyof typeof ACTIONS;
+  event: StepEvent;
 }
 
 /** A step that needs only a yes. It shows while the transition table allows it. */
@@ -47,9 +52,10 @@ export function StepButton({ order, side, event, variant = 'secondary', ...look 
       )}
       <ConfirmSheet
         open={asking && isAllowed}
-        title={t(step)}
+        title={t(`${step}.title`)}
         message={t(`${step}.result`, sums)}
         confirmLabel={t(`${step}.do`, sums)}
+        danger={DESTRUCTIVE_EVENTS.includes(event)}
         disabled={!online}
         onConfirm={() => call('orders', ACTIONS[event], { orderId: order.id })}
         onClose={() => setAsking(false)}

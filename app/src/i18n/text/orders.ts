@@ -44,6 +44,7 @@ export const orderText = defineText({
     notArrivedTitle: '배송 완료 기록이 없어요',
     notArrivedBody: '상품을 받지 못했다면 자동 확정 전에 결제 금액을 보류하세요.',
     notArrived: '아직 못 받았어요: 결제 금액 보류',
+    holdTitle: '결제 금액을 보류할까요?',
     holdMessage:
       '미수령으로 문제를 신고해요. 자동 확정이 멈추고, 해결될 때까지 결제 금액은 단추가 보관해요.',
     hold: '결제 금액 보류',
@@ -94,6 +95,7 @@ export const orderText = defineText({
     notArrivedBody:
       'If the parcel has not come, hold your money before the order is confirmed automatically.',
     notArrived: 'Not arrived: hold my money',
+    holdTitle: 'Hold your money?',
     holdMessage:
       'This reports the parcel as not received. The order is no longer confirmed automatically, and Danchu keeps your money until it is settled.',
     hold: 'Hold my money',

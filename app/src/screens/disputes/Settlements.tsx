@@ -36,7 +36,7 @@ export function Settlements({ reason, ...props }: OrderProps & { reason: Dispute
       <StepButton {...props} event="resume" />
       <ConfirmSheet
         open={asking && canAskBack}
-        title={t('askBack')}
+        title={t('askBackTitle')}
         message={t('askBackResult', { totalWon: order.total })}
         confirmLabel={t('askBackNow')}
         disabled={!returnAddress}

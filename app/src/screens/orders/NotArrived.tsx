@@ -24,7 +24,7 @@ export function NotArrived({ order }: { order: Order }) {
       />
       <ConfirmSheet
         open={asking}
-        title={t('notArrived')}
+        title={t('holdTitle')}
         message={t('holdMessage')}
         confirmLabel={t('hold')}
         onConfirm={() => call('orders', 'dispute', { orderId: order.id, reason: 'not_received' })}

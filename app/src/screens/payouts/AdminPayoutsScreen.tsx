@@ -73,7 +73,7 @@ export function AdminPayoutsScreen() {
       />
       <ConfirmSheet
         open={releasing}
-        title={t('release')}
+        title={t('releaseTitle')}
         message={t('releaseResult')}
         confirmLabel={t('releaseNow')}
         onConfirm={release}
@@ -82,7 +82,7 @@ export function AdminPayoutsScreen() {
       {retrying && (
         <ConfirmSheet
           open
-          title={t('retry')}
+          title={t('retryTitle')}
           message={t('retryResult')}
           confirmLabel={t('retryNow', { amountWon: transferOf(retrying) })}
           onConfirm={() => call('admin', 'retryPayout', { orderId: retrying.orderId })}
