@@ -8,7 +8,7 @@ export const accountRefusals: Phrases<AccountRefusal> = {
     code_expired: '만료되었거나 이미 사용한 인증번호예요. 새로 받아 주세요.',
     code_tries_used: '인증번호를 여러 번 잘못 입력했어요. 새로 받아 주세요.',
     mail_not_sent: '메일을 보내지 못했어요. 주소를 확인하고 다시 시도해 주세요.',
-    sign_in_refused: '로그인이 거절되었어요. 다시 시도하거나 다른 방법으로 로그인해 주세요.',
+    sign_in_refused: '로그인하지 못했어요. 다시 시도하거나 다른 방법으로 로그인해 주세요.',
     email_not_verified:
       '이메일 주소가 확인되지 않은 계정이에요. 이메일 인증번호로 로그인해 주세요.',
     terms_not_accepted: '약관에 동의해야 가입할 수 있어요.',

@@ -4,7 +4,7 @@ import type { Phrases } from '../catalogue';
 export const itemRefusals: Phrases<ItemRefusal> = {
   ko: {
     item_has_order: '주문이 있는 상품은 삭제할 수 없고, 설명만 수정할 수 있어요.',
-    invalid_year: '2019처럼 네 자리 연도를 올해까지로 입력해 주세요.',
+    invalid_year: '올해 또는 그 이전 연도를 2019처럼 네 자리로 입력해 주세요.',
     invalid_measurement: '52.5처럼 300cm 이하의 숫자로 입력해 주세요.',
     too_many_likes: '찜은 %{max}개까지 할 수 있어요. 찜한 상품을 정리해 주세요.',
   },

@@ -9,7 +9,7 @@ export const marketRefusals: Phrases<MarketRefusal> = {
     market_too_far_ahead: '오픈 시간은 앞으로 %{days}일 안으로 정해 주세요.',
     market_already_open: '이미 오픈한 플리마켓이에요.',
     market_over: '끝난 플리마켓에는 상품을 더 올릴 수 없어요.',
-    market_not_announced: '지금은 열릴 예정이 없는 플리마켓이에요.',
+    market_not_announced: '오픈 예정인 플리마켓이 아니에요.',
     market_still_announced: '공개한 플리마켓은 오픈 전에 취소해야 삭제할 수 있어요.',
   },
   en: {

@@ -10,7 +10,7 @@ export const orderRefusals: Phrases<OrderRefusal> = {
     price_changed: '가격이 바뀌었어요. 지금은 %{priceWon}, 배송비 %{shippingFeeWon}이에요.',
     too_many_holds: '결제 대기 상품은 %{max}개까지예요. 먼저 결제하거나 예약을 취소해 주세요.',
     buying_paused:
-      '결제하지 않은 예약이 많아 구매를 잠시 쉬고 있어요. %{minutes}분 뒤에 다시 시도해 주세요.',
+      '결제하지 않은 예약이 많아 구매가 잠시 제한됐어요. %{minutes}분 뒤에 다시 시도해 주세요.',
     hold_ended: '결제 시간이 지나 예약이 취소됐어요.',
     coupon_unusable: '이미 사용했거나 기간이 지난 쿠폰이에요.',
     coupon_in_use: '다른 주문에 적용 중인 쿠폰이에요.',

@@ -4,7 +4,7 @@ export const accountText = defineText({
   ko: {
     settings: '설정',
     signIn: '로그인',
-    signInCaption: '사고팔고 팔로우하려면 계정이 필요해요',
+    signInCaption: '구매, 판매, 팔로우는 로그인 후 이용할 수 있어요',
     editProfile: '프로필 수정',
     shopping: '거래',
     addresses: '배송지 관리',
@@ -16,7 +16,7 @@ export const accountText = defineText({
     notifications: '알림 설정',
     blocked: '차단한 판매자',
     language: '언어',
-    about: '단추 안내',
+    about: '서비스 안내',
     terms: '이용약관',
     privacy: '개인정보 처리방침',
     contact: '문의하기',
@@ -65,8 +65,8 @@ export const accountText = defineText({
     deleteTitle: '정말 탈퇴할까요?',
     deleteBody: '%{email} 계정이 삭제되고, 되돌릴 수 없어요.',
     deleteConfirm: '탈퇴하기',
-    deleted: '탈퇴가 완료되었어요',
-    seeOrders: '내 거래 보기',
+    deleted: '탈퇴가 완료됐어요',
+    seeOrders: '내 주문 보기',
     seePayouts: '정산 내역 보기',
   },
   en: {

@@ -20,7 +20,7 @@ export const addressText = defineText({
     line2: '상세 주소',
     line2Example: '동, 호수',
     none: '저장된 배송지가 없어요',
-    noneBody: '미리 저장해 두면 두 번만 눌러 구매할 수 있어요.',
+    noneBody: '미리 저장해 두면 더 빠르게 결제할 수 있어요.',
     privacy: '배송지는 결제가 끝난 주문의 판매자에게만 보여요.',
     full: '배송지는 %{count}개까지 저장할 수 있어요.',
     deleteOf: '배송지 삭제: %{recipient}',

@@ -30,7 +30,7 @@ export const adminText = defineText({
     jobs: '실패한 작업',
     'jobs.about': '계속 실패하는 자동 작업',
     log: '운영 기록',
-    'log.about': '운영자가 한 모든 일',
+    'log.about': '운영자의 모든 처리 내역',
     leftMember: '탈퇴한 회원',
     countsFailed: '대기 건수를 불러오지 못했어요.',
     holidaysEnd: '공휴일 표가 %{days}일 안에 끝나요',

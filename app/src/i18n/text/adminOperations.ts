@@ -2,7 +2,8 @@ import { defineText } from '../catalogue';
 
 export const adminOperationText = defineText({
   ko: {
-    jobsAbout: '%{count}번 이상 연달아 실패한 작업이에요. 두어도 한 시간 안에 다시 시도해요.',
+    jobsAbout:
+      '%{count}번 이상 연달아 실패한 작업이에요. 그대로 두어도 한 시간 안에 다시 시도해요.',
     noJobs: '실패한 작업이 없어요',
     noJobsBody: '환불, 정산, 알림이 계속 실패하면 여기에 나와요.',
     'job.payment': '결제 결과 확인',

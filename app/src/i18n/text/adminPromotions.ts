@@ -16,7 +16,7 @@ export const adminPromotionText = defineText({
     kind: '종류',
     'kind.coupon': '쿠폰',
     'kind.payout_bonus': '정산 보너스',
-    kindHint: '비용은 단추가 내요. 저장한 뒤에는 종류를 바꿀 수 없어요.',
+    kindHint: '비용은 단추가 부담해요. 저장한 뒤에는 종류를 바꿀 수 없어요.',
     valueType: '계산 방식',
     'valueType.amount': '정액',
     'valueType.percent': '상품 금액의 비율',

@@ -9,7 +9,7 @@ export const checkoutText = defineText({
     coupon: '쿠폰',
     noCoupon: '쿠폰 사용 안 함',
     couponWorth: '%{discountWon} 할인',
-    pay: '%{totalWon} 결제',
+    pay: '%{totalWon} 결제하기',
     escrow: '결제 금액은 단추가 보관해요',
     escrowBody:
       '상품을 받고 구매를 확정하거나 발송 후 7일이 지나면 판매자에게 정산돼요. 그 전에는 언제든 문제를 신고할 수 있어요.',

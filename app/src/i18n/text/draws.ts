@@ -3,7 +3,7 @@ import { defineText } from '../catalogue';
 export const drawText = defineText({
   ko: {
     scheduled: '오픈 예정',
-    open: '응모 중',
+    open: '진행 중',
     closed: '추첨 대기',
     drawn: '추첨 완료',
     entered: '응모 완료',

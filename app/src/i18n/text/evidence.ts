@@ -3,7 +3,7 @@ import { defineText } from '../catalogue';
 export const evidenceText = defineText({
   ko: {
     title: '정품 정보',
-    caption: '판매자가 직접 밝힌 내용이에요. 단추는 상품을 검수하지 않아요.',
+    caption: '판매자가 직접 입력한 정보예요. 단추는 상품을 검수하지 않아요.',
     pledge: '판매자가 정품임을 약속했어요',
     pledgeBody: '%{date}에 서약했어요. 가품으로 판정되면 이 판매자의 모든 판매가 정지돼요.',
     ifFake: '가품이면 전액 환불해 드려요',

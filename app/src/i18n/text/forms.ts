@@ -2,7 +2,7 @@ import { defineText } from '../catalogue';
 
 export const formText = defineText({
   ko: {
-    optional: '선택',
+    optional: '(선택)',
     choose: '선택해 주세요',
     none: '선택 안 함',
     seoulTime: '한국 시간',
@@ -17,7 +17,7 @@ export const formText = defineText({
     stay: '계속 작성',
   },
   en: {
-    optional: 'Optional',
+    optional: '(optional)',
     choose: 'Choose',
     none: 'None',
     seoulTime: 'Seoul time',

@@ -19,7 +19,7 @@ export const itemText = defineText({
     'note.active': '총 %{totalWon} · 구매 확정까지 단추가 보관해요',
     'note.opening': '플리마켓 오픈까지',
     'note.held': '결제가 진행 중인 상품이에요',
-    'note.justSold': '방금 다른 분이 먼저 잡았어요. 결제 마감까지',
+    'note.justSold': '방금 다른 분이 먼저 예약했어요. 결제 마감까지',
     'note.myHold': '결제 마감까지',
     'note.reserved': '다른 분이 결제 중이에요. 남은 시간',
     'note.sold': '이미 판매된 상품이에요',

@@ -33,7 +33,7 @@ export const listingText = defineText({
     deleteMessage: '받은 찜도 함께 사라지고, 되돌릴 수 없어요.',
     deleted: '상품을 삭제했어요',
     notYours: '내 상품이 아니에요',
-    notYoursBody: '상품은 등록한 판매자만 바꿀 수 있어요.',
+    notYoursBody: '상품은 등록한 판매자만 수정할 수 있어요.',
     viewItem: '상품 보기',
 
     listAgain: '다시 등록',

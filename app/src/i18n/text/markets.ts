@@ -25,7 +25,7 @@ export const marketText = defineText({
     buy: '구매하기',
     buyNamed: '구매하기: %{title}',
 
-    addPiece: '상품 올리기',
+    addPiece: '상품 추가',
     edit: '플리마켓 수정',
     shareLink: '링크 공유',
     parcels: '보낼 택배',

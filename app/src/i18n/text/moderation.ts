@@ -79,7 +79,7 @@ export const moderationText = defineText({
     'tab.pending': 'Waiting',
     'tab.approved': 'Verified',
     'none.pending': 'No application is waiting',
-    'none.approved': 'No such influencer',
+    'none.approved': 'No influencers found',
     noApplicationsBody: 'Members apply for verification from their My tab.',
     findHandle: 'Find by exact handle',
     check: 'Look for this code in the profile’s bio',

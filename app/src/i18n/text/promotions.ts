@@ -7,7 +7,7 @@ export const promotionText = defineText({
     starts: '시작',
     ends: '종료',
     'coupon.use': '결제할 때 쿠폰을 고르면 상품 금액에서 할인돼요. 배송비는 할인되지 않아요.',
-    'coupon.once': '한 사람이 한 장을 받을 수 있고, 주문 하나에 한 장만 쓸 수 있어요.',
+    'coupon.once': '1인 1장만 받을 수 있고, 주문당 1장만 쓸 수 있어요.',
     'coupon.returned': '결제에 실패하거나 환불받으면 쿠폰을 돌려드려요.',
     'bonus.use':
       '기간 안에 구매가 확정되면 정산금에 보너스를 더해 드려요. 따로 신청하지 않아도 돼요.',
@@ -27,7 +27,7 @@ export const promotionText = defineText({
     coupons: '쿠폰함',
     noCoupons: '받은 쿠폰이 없어요',
     noCouponsBody: '홈 배너에서 받은 쿠폰이 여기에 모여요.',
-    goHome: '홈으로 가기',
+    goHome: '홈으로',
     seeCoupon: '받을 수 있는 쿠폰 보기',
     withdrawn: '중단된 혜택의 쿠폰',
     'state.usable': '사용 가능',

@@ -6,7 +6,7 @@ export const searchText = defineText({
     placeholder: '브랜드, 상품명 검색',
     clearText: '검색어 지우기',
     recent: '최근 검색어',
-    clearRecent: '모두 지우기',
+    clearRecent: '전체 삭제',
     filters: { zero: '필터', other: '필터 %{count}' },
     category: '카테고리',
     brand: '브랜드',

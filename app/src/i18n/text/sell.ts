@@ -43,12 +43,12 @@ export const sellText = defineText({
     shippingHint: '무료 배송은 0원',
     priceAndShipping: '판매가 + 배송비',
     fee: '수수료 %{percent}%',
-    bonus: '판매 보너스',
+    bonus: '정산 보너스',
     youReceive: '정산 예정 금액',
     proceedsHint: '수수료는 판매가의 %{percent}%예요. 구매 확정 다음 영업일에 정산해 드려요.',
     bonusTerms: '%{time} 전에 구매 확정되면 보너스를 더 드려요. 한도가 차면 일찍 끝날 수 있어요.',
 
-    more: '더 알려 주기',
+    more: '추가 정보',
     moreCaption: '모두 선택 사항이에요. 판매자가 제공한 정보로 표시돼요.',
     measurements: '실측 사이즈',
     measurementsCaption: '바닥에 펼쳐 놓고 잰 단면 길이',
@@ -113,7 +113,7 @@ export const sellText = defineText({
     shippingHint: '0 for free shipping',
     priceAndShipping: 'Price + shipping',
     fee: 'Fee (%{percent}%)',
-    bonus: 'Seller bonus',
+    bonus: 'Payout bonus',
     youReceive: 'You receive',
     proceedsHint:
       'The fee is %{percent}% of the price. You are paid one business day after the buyer confirms.',

@@ -47,7 +47,7 @@ export const sellerText = defineText({
     onTimeInline: '기한 내 발송 %{percent}%',
     onTimeBody:
       '결제 후 3일(휴일이 끼면 2영업일) 안에 보낸 비율이에요. 보내지 않은 주문도 반영해요.',
-    usualTime: '보통 발송까지',
+    usualTime: '평소 발송 속도',
     withinDays: '%{count}일 이내',
     neverShipped: '미발송 주문',
     neverShippedBody: '결제됐지만 판매자가 보내지 않아 환불된 주문이에요.',

@@ -23,7 +23,7 @@ export const shellText = defineText({
     applyForBadge: '인증 신청하기',
     operatorsOnly: '운영자만 볼 수 있어요',
     operatorsOnlyBody: '지금 로그인한 계정에는 권한이 없어요.',
-    notFound: '없는 페이지예요',
+    notFound: '페이지를 찾을 수 없어요',
     notFoundBody: '주소가 바뀌었거나 잘못 입력되었을 수 있어요.',
     goHome: '홈으로',
     crashed: '화면을 표시하지 못했어요',

@@ -4,7 +4,7 @@ export const signInText = defineText({
   ko: {
     title: '로그인',
     headline: '좋은 옷을\n안심하고 사고팔아요',
-    promise: '결제한 돈은 구매를 확정할 때까지 단추가 보관해요.',
+    promise: '결제 금액은 구매를 확정할 때까지 단추가 보관해요.',
     email: '이메일 주소',
     emailHint: '비밀번호 없이 인증번호로 로그인하고 가입해요.',
     sendCode: '인증번호 받기',

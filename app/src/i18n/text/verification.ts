@@ -4,7 +4,7 @@ export const verificationText = defineText({
   ko: {
     title: '인플루언서 인증',
     pitch: '내 이름 옆에 단추를 달아 보세요',
-    pitchBody: '소셜 계정의 주인임을 확인하면 배지가 붙고, 팔로워를 모아 플리마켓을 열 수 있어요.',
+    pitchBody: '본인의 SNS 계정을 인증하면 배지가 붙고, 팔로워를 모아 플리마켓을 열 수 있어요.',
     platform: '플랫폼',
     handle: '아이디 또는 프로필 링크',
     followers: '팔로워 수',

@@ -71,6 +71,7 @@ export function DetailsSheet({ open, onClose }: { open: boolean; onClose: () => 
             control={control}
             name={`usualSizes.${kind}`}
             label={t(`size.${kind}`)}
+            placeholder={t(`sizeExample.${kind}`)}
             autoCapitalize="characters"
             autoCorrect={false}
             style={styles.half}
