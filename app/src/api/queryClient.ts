@@ -1,5 +1,5 @@
 import { MINUTE, type CollectionName } from '@danchu/domain';
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { notifyManager, QueryClient, type QueryKey } from '@tanstack/react-query';
 import isEqual from 'fast-deep-equal';
 import { documentOf, type Description, type Row } from './descriptions';
 
@@ -30,7 +30,10 @@ export const queryClient = new QueryClient({
  * Returns the rows, with the object already known in place of each that has not changed.
  */
 export const shareRows = <T extends Row>(collection: CollectionName, rows: T[]): T[] =>
-  rows.map((row) => queryClient.setQueryData<T>([documentOf(collection, row.id)], row) ?? row);
+  // One batch re-renders the rows' observers together, rather than in a task each.
+  notifyManager.batch(() =>
+    rows.map((row) => queryClient.setQueryData<T>([documentOf(collection, row.id)], row) ?? row),
+  );
 
 /** The same for the device's copy of a list, which fills gaps only and counts as out of date. */
 export function shareKeptRows(collection: CollectionName, rows: Row[]) {
@@ -42,8 +45,11 @@ export function shareKeptRows(collection: CollectionName, rows: Row[]) {
 }
 
 async function refetchQueries(queryKey: QueryKey) {
-  // `invalidateQueries` alone keeps a first fetch that is in flight, whose result may predate the change.
-  await queryClient.cancelQueries({ queryKey, predicate: ({ state }) => state.data === undefined });
+  // The Firestore SDK answers equal reads in flight with one snapshot, which may predate the change.
+  const fetchingQueries = queryClient
+    .getQueryCache()
+    .findAll({ queryKey, fetchStatus: 'fetching' });
+  await Promise.allSettled(fetchingQueries.map(({ promise }) => promise));
   await queryClient.invalidateQueries({ queryKey });
 }
 

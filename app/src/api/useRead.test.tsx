@@ -132,14 +132,17 @@ test('fetched pages are each read once, until something changes them', async () 
   await pages.becomes({ data: [bag, hat] });
 });
 
-test('a refresh during the first fetch discards that fetch and reads again', async () => {
-  let resolveFirstFetch = (_answer: null) => {};
-  mockDatabase.fetch.mockReturnValueOnce(new Promise((resolve) => (resolveFirstFetch = resolve)));
+test('a refresh during a fetch reads again after that fetch has ended', async () => {
+  let resolveStaleFetch = (_answer: null) => {};
+  const staleFetch = new Promise((resolve) => (resolveStaleFetch = resolve));
+  // As in the SDK, every fetch that starts while the first is in flight shares its result.
+  mockDatabase.fetch.mockReturnValue(staleFetch);
   const read = show(() => useRead(documentOf('items', 'coat')));
   await waitFor(() => expect(mockDatabase.fetch).toHaveBeenCalledTimes(1));
 
-  void refresh('items');
-  resolveFirstFetch(null);
+  await act(async () => void refresh('items'));
+  mockDatabase.fetch.mockResolvedValue(coat);
+  resolveStaleFetch(null);
 
   await read.becomes({ status: 'ready', data: coat });
 });
