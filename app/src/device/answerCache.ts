@@ -34,7 +34,7 @@ function jsonIn(entry: string): string | undefined {
 
 const savedAtOf = (entry: string) => Number(ENTRY_HEAD.exec(entry)?.[1] ?? 0);
 
-const entriesOn = (shelf: string) =>
+const entriesOn = (shelf: Shelf) =>
   Object.entries(useDevice.getState().entries).filter(([name]) => name.startsWith(`${shelf}/`));
 
 function dropOldest(owner: string | null, shelf: Shelf) {
@@ -58,14 +58,15 @@ export function saveAnswer(owner: string | null, shelf: Shelf, key: string, answ
   dropOldest(owner, shelf);
 }
 
-/** Undefined if the device has no sound copy. */
+/** Undefined if the entry is missing or corrupt. A corrupt entry is removed. */
 export function savedAnswer(shelf: Shelf, key: string): unknown {
-  const json = jsonIn(useDevice.getState().entries[`${shelf}/${key}`] ?? '');
-  return json === undefined ? undefined : parseWithDates(json);
-}
+  const { owner, entries } = useDevice.getState();
+  const name = `${shelf}/${key}`;
+  const entry = entries[name];
+  if (entry === undefined) return undefined;
 
-export function dropCorruptAnswers() {
-  const { owner } = useDevice.getState();
-  for (const [name, entry] of Object.keys(SHELVES).flatMap(entriesOn))
-    if (jsonIn(entry) === undefined) writeEntry(owner, name, null);
+  const json = jsonIn(entry);
+  if (json !== undefined) return parseWithDates(json);
+  writeEntry(owner, name, null);
+  return undefined;
 }

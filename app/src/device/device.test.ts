@@ -1,18 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderHook } from '@testing-library/react-native';
 import * as v from 'valibot';
-import { dropCorruptAnswers, saveAnswer, savedAnswer, SHELVES } from './answerCache';
+import { saveAnswer, savedAnswer, SHELVES } from './answerCache';
 import { keptOnDevice, useKept } from './kept';
 import { handDeviceTo, loadDevice } from './storage';
 
 const ORDERS = [{ id: 'a', total: 83_000, paidAt: new Date('2026-05-11T01:00:00Z') }];
 const ORDERS_KEY = 'danchu/mina/lists/orders';
 const DRAFT = keptOnDevice('draft', v.object({ title: v.string() }));
-
-async function restart() {
-  await loadDevice();
-  dropCorruptAnswers();
-}
 
 beforeEach(async () => {
   await AsyncStorage.clear();
@@ -21,14 +16,14 @@ beforeEach(async () => {
 });
 
 test('an answer survives a restart, with its times', async () => {
-  await restart();
+  await loadDevice();
   expect(savedAnswer('lists', 'orders')).toEqual(ORDERS);
 });
 
 test('the oldest documents make room, and never at the cost of a list', async () => {
   const { maxEntries } = SHELVES.documents;
   for (let id = 0; id <= maxEntries; id += 1) saveAnswer('mina', 'documents', `d${id}`, { id });
-  await restart();
+  await loadDevice();
 
   expect(savedAnswer('documents', 'd0')).toBeUndefined();
   expect(savedAnswer('documents', 'd1')).toEqual({ id: 1 });
@@ -57,7 +52,7 @@ test.each([
   ['of another form', () => '{"id":7}'],
 ])('an answer that is %s is dropped', async (_how, spoil) => {
   await AsyncStorage.setItem(ORDERS_KEY, spoil((await AsyncStorage.getItem(ORDERS_KEY))!));
-  await restart();
+  await loadDevice();
 
   expect(savedAnswer('lists', 'orders')).toBeUndefined();
   expect(await AsyncStorage.getItem(ORDERS_KEY)).toBeNull();
@@ -65,7 +60,7 @@ test.each([
 
 test('another account’s entries are removed at startup', async () => {
   await AsyncStorage.setItem('danchu/joon/lists/orders', '[]');
-  await restart();
+  await loadDevice();
   expect(await AsyncStorage.getAllKeys()).toEqual(['danchu/owner', ORDERS_KEY]);
 });
 
@@ -73,12 +68,12 @@ test('a kept thing is there on the first render after a restart, unless it is co
   const first = renderHook(() => useKept(DRAFT));
   act(() => first.result.current[1]({ title: '코트' }));
   first.unmount();
-  await restart();
+  await loadDevice();
   const second = renderHook(() => useKept(DRAFT));
   expect(second.result.current[0]).toEqual({ title: '코트' });
 
   await AsyncStorage.setItem('danchu/mina/kept/draft', '{"title":7}');
-  await act(restart);
+  await act(loadDevice);
   expect(second.result.current[0]).toBeNull();
 });
 

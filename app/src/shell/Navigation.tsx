@@ -1,5 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer, type NavigationState } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+  type NavigationState,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -31,8 +36,14 @@ function tabIn(root: NavigationState | undefined) {
   return tabs?.routes[tabs.index ?? 0]?.name;
 }
 
+/** Under a screen that a link opened, the tabs neither render nor read until they are first focused. */
 function Tabs() {
   const isWide = useIsWide();
+  const isFocused = useIsFocused();
+  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
+  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
+  if (!hasBeenFocused) return null;
+
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

@@ -5,6 +5,7 @@ import { Failure, queryClient, useOnline, useReadState, type Read } from '../api
 import { pendingReadStore } from '../api/pendingReads';
 import { loadToaster } from '../components/toast';
 import { loadGestures } from '../components/useGestureParts';
+import { HomeScreen } from '../screens/home/HomeScreen';
 import { ROUTE_NAMES, routes, type RouteName } from './routes';
 
 export type ScreenComponent = ComponentType<object>;
@@ -19,6 +20,8 @@ const codeOf = (name: RouteName) =>
       (routes[name].load() as Promise<ScreenComponent>).catch((error: unknown) => {
         throw new Failure('unreachable', error);
       }),
+    // Home is bundled with the shell, so a start renders it without a loading state first.
+    initialData: () => (name === 'Home' ? HomeScreen : undefined),
     networkMode: 'offlineFirst',
     staleTime: Infinity,
     gcTime: Infinity,

@@ -4,7 +4,6 @@ import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { watchConnection } from '../api/connection';
 import { connectFirebase } from '../api/firebase';
-import { dropCorruptAnswers } from '../device/answerCache';
 import { loadDevice } from '../device/storage';
 import { useLocale, useLocaleLoaded } from '../i18n';
 import type { Settings } from '../integrations/settings';
@@ -34,10 +33,7 @@ export function useStart(settings: Settings): boolean {
 
   useEffect(() => {
     connectFirebase(settings);
-    void loadDevice().then(() => {
-      dropCorruptAnswers();
-      setHasDevice(true);
-    });
+    void loadDevice().then(() => setHasDevice(true));
     return watchConnection();
   }, [settings]);
 

@@ -1,5 +1,4 @@
 import './page.css';
-import { useFonts } from 'expo-font';
 import type { TextStyle } from 'react-native';
 import { latinFonts } from './latinFonts';
 
@@ -10,6 +9,10 @@ document.head.append(
     href: '/fonts/pretendard.css',
   }),
 );
+
+// Unlike expo-font, `FontFace` downloads a file only when some text uses it.
+for (const [family, url] of Object.entries(latinFonts))
+  document.fonts.add(new FontFace(family, `url("${url}")`, { display: 'swap' }));
 
 const fontFamily = '"Pretendard Variable", system-ui, sans-serif';
 
@@ -22,7 +25,4 @@ export const faces = {
 } satisfies Record<string, TextStyle>;
 
 /** Text shows at once, and each face swaps in as it arrives. */
-export function useThemeFonts(): boolean {
-  useFonts(latinFonts);
-  return true;
-}
+export const useThemeFonts = (): boolean => true;

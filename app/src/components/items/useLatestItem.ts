@@ -7,9 +7,15 @@ import { itemById } from '../../api/queries/items';
 export function useLatestItem(item: Item): Item {
   const description = itemById(item.id);
   const { data = item } = useQuery(
-    { queryKey: [description], queryFn: () => fetchOnce(description), enabled: false },
+    {
+      queryKey: [description],
+      queryFn: () => fetchOnce(description),
+      enabled: false,
+      // A copy that is no newer than `item` causes no render.
+      select: (shared) =>
+        shared === null || shared.updatedAt > item.updatedAt ? shared : undefined,
+    },
     queryClient,
   );
-  if (data === null) return { ...item, state: 'hidden' };
-  return data.updatedAt > item.updatedAt ? data : item;
+  return data === null ? { ...item, state: 'hidden' } : data;
 }
