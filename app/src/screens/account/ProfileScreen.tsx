@@ -7,18 +7,15 @@ import {
 } from '@danchu/domain';
 import { useState } from 'react';
 import * as v from 'valibot';
-import { call, commit, updating, useOnline } from '../../api';
-import { Button } from '../../components/Button';
-import { ErrorMessage } from '../../components/ErrorMessage';
+import { call, commit, updating } from '../../api';
 import { Field } from '../../components/forms/Field';
+import { FormScreen } from '../../components/forms/FormScreen';
 import { Input } from '../../components/forms/Input';
-import { LeaveGuard } from '../../components/forms/LeaveGuard';
 import { TextField } from '../../components/forms/TextField';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { PhotoField } from '../../components/photos/PhotoField';
-import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/toast';
-import { commonText, useText } from '../../i18n';
+import { useText } from '../../i18n';
 import { accountText } from '../../i18n/text/account';
 import { useMember } from '../../session';
 import { useGo } from '../../shell/go';
@@ -33,9 +30,7 @@ const schemaKeeping = (nickname: string) =>
 
 export function ProfileScreen() {
   const t = useText(accountText);
-  const common = useText(commonText);
   const go = useGo();
-  const isOnline = useOnline();
   const { user, account } = useMember();
   const [schema] = useState(() => schemaKeeping(user.nickname));
   const { control, ...form } = useSchemaForm({
@@ -51,21 +46,7 @@ export function ProfileScreen() {
   });
 
   return (
-    <Screen
-      title={t('editProfile')}
-      width="form"
-      footer={
-        <>
-          <ErrorMessage error={form.error} />
-          <Button
-            label={common('save')}
-            busy={form.isSubmitting}
-            disabled={!isOnline}
-            onPress={form.submit}
-          />
-        </>
-      }
-    >
+    <FormScreen title={t('editProfile')} form={form}>
       <PhotoField control={control} name="avatarKey" label={t('avatar')} round optional />
       <TextField
         control={control}
@@ -87,7 +68,6 @@ export function ProfileScreen() {
       <Field label={t('email')} hint={t('emailHint')}>
         <Input label={t('email')} value={account.email} readOnly />
       </Field>
-      <LeaveGuard form={form} />
-    </Screen>
+    </FormScreen>
   );
 }

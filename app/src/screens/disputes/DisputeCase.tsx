@@ -14,7 +14,7 @@ import { Text } from '../../components/Text';
 import { useText } from '../../i18n';
 import { disputeText } from '../../i18n/text/disputes';
 import { conditionText } from '../../i18n/text/labels';
-import { Decision } from './Decision';
+import { RulingForm } from './RulingForm';
 import { Statements } from './Statements';
 
 /** All that the operator needs to decide one dispute. */
@@ -33,7 +33,7 @@ export function DisputeCase({ dispute }: { dispute: Dispute }) {
               </Card>
             )}
             <SellerCard sellerId={order.sellerId} live />
-            <Decision order={order} dispute={dispute} />
+            <RulingForm order={order} dispute={dispute} />
           </>
         )
       }

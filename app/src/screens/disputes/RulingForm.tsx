@@ -31,7 +31,7 @@ const VERDICTS = [
   { event: 'resume', outcome: 'release', returnFirst: false },
 ] as const;
 
-export function Decision({ order, dispute }: { order: Purchase; dispute: Dispute }) {
+export function RulingForm({ order, dispute }: { order: Purchase; dispute: Dispute }) {
   const t = useText(disputeText);
   const online = useOnline();
   const { user } = useMember();
