@@ -3,14 +3,15 @@ import { action, returns } from '../calls/action';
 import { problem } from '../calls/refusals';
 import {
   choiceField,
+  countField,
   idField,
   lineField,
   mediaKeyField,
   newIdField,
+  optionalNumericInput,
   timeField,
   wonField,
 } from '../fields';
-import { countField } from '../fields/count';
 import { DEFAULT_CAP_PER_ORDER, PROMOTION_KINDS } from './documents';
 
 export type PromotionRefusal =
@@ -23,11 +24,7 @@ export type PromotionRefusal =
 const worthField = wonField({ min: 10, max: 50_000_000 });
 
 /** Null, for no limit, when left empty. */
-const limitField = v.pipe(
-  v.nullish(v.union([v.string(), v.number()]), ''),
-  v.transform((typed) => (String(typed).trim() === '' ? null : typed)),
-  v.nullable(countField({ max: 10_000_000 })),
-);
+const limitField = optionalNumericInput(countField({ max: 10_000_000 }));
 
 const terms = {
   id: newIdField,

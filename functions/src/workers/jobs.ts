@@ -1,5 +1,5 @@
 import { idOf, type Job, type JobLane } from '@danchu/domain';
-import type { Query, WriteBatch } from 'firebase-admin/firestore';
+import { FieldPath, type Query, type WriteBatch } from 'firebase-admin/firestore';
 import type { Context } from '../core/context';
 import { ignoring, isAlreadyThere } from '../core/errors';
 import type { Tx } from '../core/transaction';
@@ -30,6 +30,12 @@ export interface Work {
   jobs?: JobKind[];
   everyMinute?: Sweep[];
   hourly?: Sweep[];
+}
+
+/** `query` in id order, starting after `cursor`, which is the id of the last document handled. */
+export function resumeQuery<T>(query: Query<T>, cursor: string | null): Query<T> {
+  const orderedById = query.orderBy(FieldPath.documentId());
+  return cursor ? orderedById.startAfter(cursor) : orderedById;
 }
 
 export function newJob<Payload extends object>(

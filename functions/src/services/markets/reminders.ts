@@ -12,7 +12,7 @@ import type { Handler } from '../../core/dispatch';
 import { transact, type Tx } from '../../core/transaction';
 import { enqueue } from '../../workers/jobs';
 import { defineFanOut } from '../notifications/fanOut';
-import { newNotification, notify } from '../notifications/notify';
+import { notifyOnce } from '../notifications/notify';
 import { newsOf, occasionOf, waitingFor } from './news';
 
 const reminderTimeOf = (market: Market) => before(market.opensAt, MARKET_REMINDER_LEAD);
@@ -55,7 +55,5 @@ export const setMarketReminder: Handler<'wardrobes', 'setMarketReminder'> = (
 
     // In the last minutes the job may have come and gone.
     if (!isReminderDue(market, tx.now)) return;
-    const [news, subject] = [reminderOf(market), occasionOf(market)];
-    const told = await tx.find('notifications', newNotification(userId, news, subject, tx.now).id);
-    if (!told) notify(tx, userId, news, subject);
+    await notifyOnce(tx, userId, reminderOf(market), occasionOf(market));
   });

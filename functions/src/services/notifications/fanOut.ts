@@ -1,23 +1,18 @@
 import { Readable } from 'node:stream';
 import { after, DAY, MINUTE, type News } from '@danchu/domain';
-import {
-  FieldPath,
-  type Query,
-  type QueryDocumentSnapshot,
-  type WriteBatch,
-} from 'firebase-admin/firestore';
+import type { Query, QueryDocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
 import type { Context } from '../../core/context';
 import { isAlreadyThere } from '../../core/errors';
-import { newJob, type JobKind } from '../../workers/jobs';
+import { newJob, resumeQuery, type JobKind } from '../../workers/jobs';
 import { groupDeliveryJob, type GroupNews } from './groupDelivery';
-import { newNotification } from './notify';
+import { getNotificationId, newNotification } from './notify';
 
 const READERS_PER_BATCH = 490;
 const BATCHES_PER_QUERY = 5;
 /** Fan-outs write most notifications, and without an expiry their storage grows without limit. */
 const RETENTION_TIME = 90 * DAY;
 /** Well inside a function's time limit. The next sweep carries on from the cursor. */
-const TURN = 3 * MINUTE;
+const MAX_RUN_TIME = 3 * MINUTE;
 
 interface Broadcast<Row> {
   /** Equality filters only: it is walked in id order, which needs no composite index. */
@@ -41,11 +36,10 @@ async function readAudiencePage<Row>(
   { audience, readerField }: Broadcast<Row>,
   cursor: string | null,
 ) {
-  const firstPage = audience
-    .orderBy(FieldPath.documentId())
+  const rows: AsyncIterable<unknown> = resumeQuery(audience, cursor)
     .select(readerField)
-    .limit(READERS_PER_BATCH * BATCHES_PER_QUERY);
-  const rows: AsyncIterable<unknown> = (cursor ? firstPage.startAfter(cursor) : firstPage).stream();
+    .limit(READERS_PER_BATCH * BATCHES_PER_QUERY)
+    .stream();
 
   const batches: ReaderBatch[] = [];
   let userIds: string[] = [];
@@ -75,7 +69,7 @@ async function* readAudience<Row>(broadcast: Broadcast<Row>, startCursor: string
   } while (cursor);
 }
 
-function batchFor({ db, clock }: Context, group: GroupNews): WriteBatch {
+function buildBatch({ db, clock }: Context, group: GroupNews): WriteBatch {
   const now = clock.now();
   const expiresAt = after(now, RETENTION_TIME);
   const batch = db.firestore.batch();
@@ -87,27 +81,29 @@ function batchFor({ db, clock }: Context, group: GroupNews): WriteBatch {
   return batch.create(db.doc('jobs', delivery.id), delivery);
 }
 
-async function notYetTold({ db, clock }: Context, { userIds, news, subject }: GroupNews) {
+async function listUnnotifiedUserIds({ db }: Context, { userIds, news, subject }: GroupNews) {
   const stored = await db.firestore.getAll(
-    ...userIds.map((userId) =>
-      db.doc('notifications', newNotification(userId, news, subject, clock.now()).id),
-    ),
+    ...userIds.map((userId) => db.doc('notifications', getNotificationId(userId, news, subject))),
   );
   return userIds.filter((_, index) => !stored[index]?.exists);
 }
 
-/** Nearly always the whole group is new to the news, so it looks who is not only after a clash. */
-async function tellOnce(
+/** Duplicates are rare, so it looks for existing notifications only after a batch is rejected. */
+async function notifyGroupOnce(
   ctx: Context,
   group: GroupNews,
   commit: (batch?: WriteBatch) => Promise<void>,
 ): Promise<void> {
   if (group.userIds.length === 0) return commit();
   try {
-    await commit(batchFor(ctx, group));
+    await commit(buildBatch(ctx, group));
   } catch (error) {
     if (!isAlreadyThere(error)) throw error;
-    await tellOnce(ctx, { ...group, userIds: await notYetTold(ctx, group) }, commit);
+    await notifyGroupOnce(
+      ctx,
+      { ...group, userIds: await listUnnotifiedUserIds(ctx, group) },
+      commit,
+    );
   }
 }
 
@@ -127,15 +123,17 @@ export function defineFanOut<Payload extends object, Row>(
       const broadcast = await plan(ctx, payload);
       if (!broadcast) return;
       const { news, subject } = broadcast;
-      const turnEndsAt = after(ctx.clock.now(), TURN);
+      const runDeadline = after(ctx.clock.now(), MAX_RUN_TIME);
 
       // The stream reads ahead, so the next query runs while this page's batches commit.
       const batches: AsyncIterable<ReaderBatch> = Readable.from(readAudience(broadcast, cursor), {
         highWaterMark: BATCHES_PER_QUERY,
       });
       for await (const { userIds, lastId } of batches) {
-        await tellOnce(ctx, { userIds, news, subject }, (batch) => checkpoint(lastId, batch));
-        if (ctx.clock.now() >= turnEndsAt) return { againAt: ctx.clock.now() };
+        await notifyGroupOnce(ctx, { userIds, news, subject }, (batch) =>
+          checkpoint(lastId, batch),
+        );
+        if (ctx.clock.now() >= runDeadline) return { againAt: ctx.clock.now() };
       }
     },
   };

@@ -6,6 +6,9 @@ import type { Tx } from '../../core/transaction';
 import { enqueue, type JobKind } from '../../workers/jobs';
 
 /** `subject` names the occasion: the same reader, type and subject make the same notification. */
+export const getNotificationId = (userId: string, news: News, subject: string) =>
+  idOf(userId, news.type, subject);
+
 export function newNotification(
   userId: string,
   news: News,
@@ -14,7 +17,7 @@ export function newNotification(
 ): Notification {
   return {
     ...news,
-    id: idOf(userId, news.type, subject),
+    id: getNotificationId(userId, news, subject),
     userId,
     topic: topicOf(news.type),
     read: false,
@@ -57,4 +60,10 @@ export function notify(tx: Tx, userId: string, news: News, subject: string) {
   const notification = newNotification(userId, news, subject, tx.now);
   tx.set('notifications', notification.id, notification);
   enqueue(tx, deliveryJob, notification.id, notification);
+}
+
+/** Like `notify`, but does nothing if the member has this notification already. */
+export async function notifyOnce(tx: Tx, userId: string, news: News, subject: string) {
+  const existing = await tx.find('notifications', getNotificationId(userId, news, subject));
+  if (!existing) notify(tx, userId, news, subject);
 }

@@ -1,8 +1,7 @@
 import { hasUsesLeft, idOf, isRunning, Refusal } from '@danchu/domain';
-import { FieldPath } from 'firebase-admin/firestore';
 import type { Handler } from '../../core/dispatch';
 import { transact } from '../../core/transaction';
-import type { JobKind } from '../../workers/jobs';
+import { resumeQuery, type JobKind } from '../../workers/jobs';
 import { hasFormerAccountUsedCoupon } from '../accounts/formerAccounts';
 
 export const claimCoupon: Handler<'events', 'claimCoupon'> = async (
@@ -41,11 +40,8 @@ export const couponExpiryJob: JobKind<{ promotionId: string; expiresAt: Date }> 
   name: 'moveCouponExpiry',
   lane: 'bulk',
   async run({ db }, { promotionId, expiresAt }, { cursor, checkpoint }) {
-    const claimed = db
-      .collection('coupons')
-      .where('promotionId', '==', promotionId)
-      .orderBy(FieldPath.documentId());
-    for await (const page of db.pages(cursor ? claimed.startAfter(cursor) : claimed)) {
+    const claimed = db.collection('coupons').where('promotionId', '==', promotionId);
+    for await (const page of db.pages(resumeQuery(claimed, cursor))) {
       const batch = db.firestore.batch();
       for (const coupon of page) batch.update(coupon.ref, { expiresAt });
       await checkpoint(page.at(-1)?.id ?? '', batch);

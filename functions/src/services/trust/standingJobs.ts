@@ -8,12 +8,11 @@ import {
   type Order,
   type Suspension,
 } from '@danchu/domain';
-import { FieldPath, type Query } from 'firebase-admin/firestore';
 import { transact, type Tx } from '../../core/transaction';
-import { enqueue, type JobKind } from '../../workers/jobs';
+import { enqueue, resumeQuery, type JobKind } from '../../workers/jobs';
 import { updateItem } from '../items/store';
 import { realignMarkets } from '../markets/standing';
-import { newNotification, notify } from '../notifications/notify';
+import { notifyOnce } from '../notifications/notify';
 import { applyEvent } from '../orders/transition';
 import { alignPayoutsWithStanding } from '../payouts/suspension';
 
@@ -23,16 +22,11 @@ type StandingJob = JobKind<{ sellerId: string }>;
 
 const ITEMS_PER_STEP = 250;
 
-function resumed<T>(query: Query<T>, cursor: string | null): Query<T> {
-  const byId = query.orderBy(FieldPath.documentId());
-  return cursor ? byId.startAfter(cursor) : byId;
-}
-
 /** Gives the last item's id, or null after the last page. */
 async function alignItemPage(tx: Tx, sellerId: string, cursor: string | null) {
   const isSuspended = (await tx.find('suspensions', sellerId)) !== undefined;
   const own = tx.db.collection('items').where('sellerId', '==', sellerId);
-  const items = await tx.list(resumed(own, cursor).limit(ITEMS_PER_STEP));
+  const items = await tx.list(resumeQuery(own, cursor).limit(ITEMS_PER_STEP));
   for (const item of items) {
     if (item.hiddenFor.includes('suspension') === isSuspended) continue;
     const changeHideReason = isSuspended ? addHideReason : removeHideReason;
@@ -56,9 +50,7 @@ const itemsJob: StandingJob = {
 async function warnBuyerOnce(tx: Tx, order: Order, suspension: Suspension) {
   const payload = { orderId: order.id, title: order.listing.title };
   const news: News = { type: 'seller_under_review', payload };
-  const occasion = idOf(order.id, suspension.createdAt.getTime());
-  const { id } = newNotification(order.buyerId, news, occasion, tx.now);
-  if (!(await tx.find('notifications', id))) notify(tx, order.buyerId, news, occasion);
+  await notifyOnce(tx, order.buyerId, news, idOf(order.id, suspension.createdAt.getTime()));
 }
 
 async function alignOrder(tx: Tx, orderId: string) {
@@ -81,7 +73,7 @@ const ordersJob: StandingJob = {
       .collection('orders')
       .where('sellerId', '==', sellerId)
       .where('state', 'in', ESCROW_STATES);
-    for await (const page of ctx.db.pages(resumed(open, cursor))) {
+    for await (const page of ctx.db.pages(resumeQuery(open, cursor))) {
       for (const { id } of page) {
         await transact(ctx, (tx) => alignOrder(tx, id));
         await checkpoint(id);
