@@ -5,6 +5,7 @@ import {
   launchApp,
   media,
   pressButton,
+  pressTab,
   receiveLink,
   resetDevice,
   returnToForeground,
@@ -229,6 +230,11 @@ describe('offline', () => {
   test('the keyboard offset includes the banner’s height', () => {
     fireEvent(screen.getByText('Offline'), 'layout', { nativeEvent: { layout: { height: 90 } } });
     expect(screen.UNSAFE_getByType(KeyboardAvoidingView).props.keyboardVerticalOffset).toBe(90);
+  });
+
+  test('Home shows one failed state when nothing is cached', async () => {
+    await pressTab('Home');
+    expect(screen.getAllByText('This didn’t load')).toHaveLength(1);
   });
 
   test('a network that returned in the background is noticed in the foreground', async () => {

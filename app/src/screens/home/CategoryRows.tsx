@@ -15,11 +15,16 @@ interface Props {
   /** Follows the first row, so that a newcomer sees goods before anything is asked of them. */
   afterFirst: ReactNode;
   isFirstRowOnly: boolean;
+  /** Home then already shows a failed state, and a second one would repeat it. */
+  hasFeedFailed: boolean;
 }
 
-export function CategoryRows({ afterFirst, isFirstRowOnly }: Props) {
+export function CategoryRows({ afterFirst, isFirstRowOnly, hasFeedFailed }: Props) {
+  const read = useCategoryRows();
+  if (read.status === 'failed' && hasFeedFailed) return null;
+
   return (
-    <ReadView read={useCategoryRows()} skeleton={<TileSkeletons />}>
+    <ReadView read={read} skeleton={<TileSkeletons />}>
       {(rows) => {
         const [first = <NoItems />, ...others] = rows.flatMap((items, index) =>
           items.length > 0 ? <CategoryRow key={index} items={items} /> : [],

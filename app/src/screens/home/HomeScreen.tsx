@@ -71,6 +71,7 @@ export function HomeScreen() {
       )}
       <CategoryRows
         isFirstRowOnly={isInitialRender}
+        hasFeedFailed={feed.status === 'failed'}
         afterFirst={feed.status === 'ready' && shown.length === 0 && <Suggestions />}
       />
       {rest.length > 0 && <Section large title={t('moreFeed')} />}
