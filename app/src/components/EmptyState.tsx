@@ -28,11 +28,11 @@ export function EmptyState({ icon: Icon, title, body, action, children }: Props)
           )}
         </View>
       </View>
-      <Text variant="heading" heading={2} center>
+      <Text variant="heading" heading={2} center textBreakStrategy="balanced">
         {title}
       </Text>
       {body ? (
-        <Text tone="soft" center>
+        <Text tone="soft" center textBreakStrategy="balanced">
           {body}
         </Text>
       ) : null}

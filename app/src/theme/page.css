@@ -1,6 +1,8 @@
 body {
   /* Korean wraps between words, not between syllables. */
   word-break: keep-all;
+  /* Avoids a single word on a paragraph's last line. */
+  text-wrap-style: pretty;
   font-synthesis: none;
   -webkit-font-smoothing: antialiased;
 }
@@ -16,4 +18,9 @@ body {
 :where([dir='auto']) {
   min-width: 0;
   max-width: 100%;
+}
+
+/* A multiline input grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
 }

@@ -2,11 +2,14 @@ import { dayOf, HOUR } from '@danchu/domain';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { serverNow } from '../../api/clock';
 import { commonText, useFormat, useText } from '../../i18n';
 import { formText } from '../../i18n/text/forms';
+import { space } from '../../theme';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
+import { Text } from '../Text';
 import { Calendar } from './Calendar';
 import { Field, type Labelled } from './Field';
 import { Input } from './Input';
@@ -80,28 +83,41 @@ function DateTimeSheet({ title, start, onChoose, onClose }: SheetProps) {
       title={title}
       onClose={onClose}
       footer={
-        <>
-          <Field
-            label={t('time')}
-            hint={t('timeHint')}
-            error={invalid ? t('invalidTime') : undefined}
-          >
-            <Input
-              label={t('time')}
-              mono
-              inputMode="numeric"
-              selectTextOnFocus
-              value={typed}
-              invalid={invalid}
-              onChangeText={setTyped}
-              onSubmitEditing={finish}
-            />
-          </Field>
-          <Button label={common('done')} onPress={finish} />
-        </>
+        <Field
+          label={t('time')}
+          aside={
+            <Text variant="caption" tone="muted" style={styles.timeHint}>
+              {t('timeHint')}
+            </Text>
+          }
+          error={invalid ? t('invalidTime') : undefined}
+        >
+          <View style={styles.timeRow}>
+            <View style={styles.half}>
+              <Input
+                label={t('time')}
+                mono
+                inputMode="numeric"
+                selectTextOnFocus
+                value={typed}
+                invalid={invalid}
+                onChangeText={setTyped}
+                onSubmitEditing={finish}
+              />
+            </View>
+            <Button label={common('done')} onPress={finish} style={styles.half} />
+          </View>
+        </Field>
       }
     >
       <Calendar value={day} today={dayOf(serverNow())} onChange={setDay} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  timeHint: { maxWidth: '75%', textAlign: 'right' },
+  // A one-row footer leaves room for a six-week month on a 568 pt screen.
+  timeRow: { flexDirection: 'row', gap: space.md },
+  half: { flex: 1 },
+});

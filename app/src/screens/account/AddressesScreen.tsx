@@ -94,7 +94,7 @@ export function AddressesScreen() {
           onConfirm={() => deleteAddress(book, doomed)}
           onClose={() => setDoomed(null)}
         >
-          <Card inset>
+          <Card>
             <AddressLines address={doomed} />
           </Card>
         </ConfirmSheet>

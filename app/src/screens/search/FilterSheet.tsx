@@ -39,9 +39,9 @@ export function FilterSheet({ filters, onApply, onClose }: Props) {
   });
 
   const footer = (
-    <View style={styles.pair}>
+    <View style={styles.buttons}>
       <Button variant="secondary" label={t('reset')} onPress={() => reset(NO_FILTERS)} />
-      <Button label={t('apply')} onPress={submit} style={styles.share} />
+      <Button label={t('apply')} onPress={submit} style={styles.applyButton} />
     </View>
   );
 
@@ -67,9 +67,9 @@ export function FilterSheet({ filters, onApply, onClose }: Props) {
         options={CATEGORIES}
         labelOf={categoryName}
       />
-      <View style={styles.pair}>
-        <WonField control={control} name="minPrice" label={t('minPrice')} style={styles.share} />
-        <WonField control={control} name="maxPrice" label={t('maxPrice')} style={styles.share} />
+      <View style={styles.prices}>
+        <WonField control={control} name="minPrice" label={t('minPrice')} style={styles.price} />
+        <WonField control={control} name="maxPrice" label={t('maxPrice')} style={styles.price} />
       </View>
       <BrandField control={control} name="brand" label={t('brand')} />
       <SizeField control={control} name="size" label={t('size')} />
@@ -86,6 +86,9 @@ export function FilterSheet({ filters, onApply, onClose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: space.md },
-  share: { flex: 1 },
+  buttons: { flexDirection: 'row', gap: space.md },
+  applyButton: { flex: 1 },
+  prices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  // The basis fits an eight-digit price with its unit. On a narrower screen the fields stack.
+  price: { flexGrow: 1, flexBasis: 150 },
 });
