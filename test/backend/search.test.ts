@@ -169,6 +169,15 @@ test('an item that was hidden after its entry was written is not returned', asyn
   expect(await found(shop, { text: '체크 린넨' })).toEqual([]);
 });
 
+test('an entry left at an item’s former price does not repeat the item', async () => {
+  const shop = openShop();
+  const item = itemOf(0, { title: '린넨 체크' });
+  await shop.insertSearchableItems([item]);
+  await shop.insertSearchableItems([{ ...item, price: item.price + 1_000 }]);
+
+  expect(await found(shop, { text: '체크 린넨' })).toEqual([item.id]);
+});
+
 test('a market piece is available from its opening', async () => {
   const shop = openShop();
   const piece = { ...itemOf(0), opensAt: after(OPENING_TIME, HOUR) };
