@@ -130,7 +130,7 @@ export interface Dispute {
   orderId: string;
   buyerId: string;
   sellerId: string;
-  /** The order's, so that the queue needs no second read. */
+  /** The order's, so that a queue row renders before its order loads. */
   title: string;
   total: number;
   reason: DisputeReason;

@@ -36,6 +36,9 @@ export const disputeText = defineText({
     queue: '분쟁',
     queueEmpty: '처리할 분쟁이 없어요',
     queueEmptyBody: '구매자가 문제를 신고하면 여기에 표시돼요.',
+    returnInProgress: '반품 진행 중',
+    returnInProgressBody:
+      '반품 후 환불하기로 이미 정해졌어요. 반품에 문제가 생겼을 때만 다시 결정해 주세요.',
     asBought: '구매 당시 상품 정보',
     condition: '상태',
     decision: '결정',
@@ -93,6 +96,9 @@ export const disputeText = defineText({
     queue: 'Disputes',
     queueEmpty: 'No open disputes',
     queueEmptyBody: 'A dispute appears here when a buyer reports a problem.',
+    returnInProgress: 'Return in progress',
+    returnInProgressBody:
+      'A refund after a return is already decided. Decide again only if the return goes wrong.',
     asBought: 'The listing as bought',
     condition: 'Condition',
     decision: 'Decision',

@@ -1,9 +1,10 @@
 import type { Dispute } from '@danchu/domain';
 import Scale from 'lucide-react-native/icons/scale';
-import { usePages } from '../../api';
-import { openDisputes } from '../../api/queries/orders';
+import { usePages, useRead } from '../../api';
+import { openDisputes, orderById } from '../../api/queries/orders';
 import { DecisionQueue } from '../../components/DecisionQueue';
 import { EmptyState } from '../../components/EmptyState';
+import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useFormat, useText } from '../../i18n';
 import { disputeText } from '../../i18n/text/disputes';
@@ -25,6 +26,7 @@ export function AdminDisputesScreen() {
 function Summary({ dispute }: { dispute: Dispute }) {
   const t = useText(disputeText);
   const format = useFormat();
+  const order = useRead(orderById(dispute.orderId)).data;
   return (
     <>
       <Text variant="strong" numberOfLines={1}>
@@ -36,6 +38,7 @@ function Summary({ dispute }: { dispute: Dispute }) {
       <Text variant="caption" tone="soft">
         {format.dateTime(dispute.createdAt)}
       </Text>
+      {order?.itemReturn && <Tag label={t('returnInProgress')} tone="amber" />}
     </>
   );
 }

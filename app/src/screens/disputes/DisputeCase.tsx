@@ -14,6 +14,7 @@ import { Text } from '../../components/Text';
 import { useText } from '../../i18n';
 import { disputeText } from '../../i18n/text/disputes';
 import { conditionText } from '../../i18n/text/labels';
+import { ReturnNotice } from './ReturnNotice';
 import { RulingForm } from './RulingForm';
 import { Statements } from './Statements';
 
@@ -33,6 +34,7 @@ export function DisputeCase({ dispute }: { dispute: Dispute }) {
               </Card>
             )}
             <SellerCard sellerId={order.sellerId} live />
+            <ReturnNotice order={order} />
             <RulingForm order={order} dispute={dispute} />
           </>
         )

@@ -28,7 +28,8 @@ export function DisputeScreen({ orderId }: { orderId: string }) {
 function DisputePage(props: OrderProps) {
   const t = useText(disputeText);
   const go = useGo();
-  const { id: orderId, listing } = props.order;
+  const { id: orderId, listing, itemReturn } = props.order;
+  const returnReason = itemReturn?.ruling.reason;
 
   return (
     <Screen title={t('title')} width="form">
@@ -36,6 +37,9 @@ function DisputePage(props: OrderProps) {
         {(dispute) => (
           <>
             {dispute.state === 'open' ? <Situation {...props} /> : <Outcome dispute={dispute} />}
+            {dispute.state === 'open' && returnReason ? (
+              <StatusMessage title={t('reason')} message={returnReason} />
+            ) : null}
             <ItemRow listing={listing} onPress={() => go.backTo('Order', { orderId })} />
             {dispute.state === 'open' && <ReturnProgress {...props} />}
             <Statements dispute={dispute}>

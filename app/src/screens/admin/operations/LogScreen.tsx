@@ -39,7 +39,8 @@ function LogRow({ entry }: { entry: OperatorLogEntry }) {
   const byline = `${useNickname(entry.operatorId)} · ${format.date(createdAt)} ${format.time(createdAt)}`;
   const { name, path } = useLogSubject(entry);
 
-  const choice = `choice.${fields.outcome ?? fields.approve}`;
+  const isReturn = fields.outcome === 'refund' && fields.returnFirst === 'true';
+  const choice = isReturn ? 'choice.return' : `choice.${fields.outcome ?? fields.approve}`;
   const facts = [
     fields.day && format.date(fields.day),
     name,
