@@ -1,6 +1,7 @@
 import { DECLINE_MESSAGE } from '@danchu/dev/src/standIns/gateway/gateway';
 import { HOLD_TIME } from '@danchu/domain';
-import { createCoupon } from '../support/promotions';
+import { createPromotion } from '../support/promotions';
+import { unique } from '../support/samples';
 import { expect, test } from '../support/browser';
 import { tapAndConfirm } from '../support/interactions';
 import { getButton, getText } from '../support/locators';
@@ -50,11 +51,12 @@ test(
   { tag: '@alone' },
   async ({ shop, open }) => {
     const buyer = await shop.member({ address: true });
-    await createCoupon(shop, buyer, { value: 5_000 }, await shop.now());
+    const title = `Welcome ${unique()}`;
+    await createPromotion(shop, { title, value: 5_000 }, await shop.now());
     const { orderId } = await shop.order('pending_payment', { buyer, item: { shippingFee: 0 } });
     const page = await open(`/checkout/${orderId}`, { as: buyer });
     const payWithCoupon = async () => {
-      await page.getByRole('radio', { name: '₩5,000 off' }).click();
+      await page.getByRole('radio', { name: `₩5,000 off ${title}` }).click();
       await getButton(page, 'Pay ₩45,000').click();
     };
 

@@ -1,9 +1,11 @@
 import { buyerPays, type Purchase } from '@danchu/domain';
 import { Card } from '../../components/Card';
 import { Checkbox } from '../../components/Checkbox';
+import { useHasUsesLeft } from '../../components/promotions/useHasUsesLeft';
 import { Section } from '../../components/Section';
 import { useText } from '../../i18n';
 import { checkoutText } from '../../i18n/text/checkout';
+import { promotionText } from '../../i18n/text/promotions';
 import type { UsableCoupon } from './useCoupons';
 
 interface Props {
@@ -20,18 +22,41 @@ export function CouponChoice({ order, coupons, chosen, onChoose }: Props) {
   return (
     <Section title={t('coupon')}>
       <Card rows role="radiogroup" aria-label={t('coupon')}>
-        {coupons.map(({ id, promotion }) => (
-          <Checkbox
-            key={id}
-            radio
-            label={t('couponWorth', { discountWon: buyerPays(order, promotion).discount })}
-            caption={promotion.title}
-            value={id === chosen?.id}
-            onChange={() => onChoose(id)}
+        {coupons.map((coupon) => (
+          <CouponOption
+            key={coupon.id}
+            order={order}
+            coupon={coupon}
+            isSelected={coupon.id === chosen?.id}
+            onSelect={() => onChoose(coupon.id)}
           />
         ))}
         <Checkbox radio label={t('noCoupon')} value={!chosen} onChange={() => onChoose(null)} />
       </Card>
     </Section>
+  );
+}
+
+interface OptionProps {
+  order: Purchase;
+  coupon: UsableCoupon;
+  isSelected: boolean;
+  onSelect: () => void;
+}
+
+function CouponOption({ order, coupon: { promotion, status }, isSelected, onSelect }: OptionProps) {
+  const t = useText(checkoutText);
+  const getPromotionText = useText(promotionText);
+  // The use count already includes a locked coupon.
+  const isUsedUp = !useHasUsesLeft(promotion) && status !== 'locked';
+  return (
+    <Checkbox
+      radio
+      label={t('couponWorth', { discountWon: buyerPays(order, promotion).discount })}
+      caption={isUsedUp ? getPromotionText('usedUp') : promotion.title}
+      value={isSelected}
+      disabled={isUsedUp}
+      onChange={onSelect}
+    />
   );
 }

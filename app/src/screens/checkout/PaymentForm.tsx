@@ -26,11 +26,13 @@ export function PaymentForm({ order }: { order: Purchase }) {
   const t = useText(checkoutText);
   const payment = usePayment(order);
   const hasHoldEnded = useHasPassed(order.holdEndsAt);
-  const coupons = useCoupons(order);
+  const { coupons, isLoading } = useCoupons(order);
   const [address, setAddress] = useState<Address | null>(null);
   const [couponId, setCouponId] = useState(order.couponId);
   const coupon = coupons.find(({ id }) => id === couponId);
   const sums = buyerPays(order, coupon?.promotion ?? null);
+  // Until the selected coupon has loaded, Pay would charge the full price.
+  const isCouponLoading = Boolean(couponId) && isLoading;
 
   const footer = (
     <>
@@ -43,8 +45,8 @@ export function PaymentForm({ order }: { order: Purchase }) {
       <Button
         label={t('pay', { totalWon: sums.total })}
         busy={payment.isPending}
-        disabled={!payment.canPay || !address}
-        onPress={() => address && payment.run(address, coupon?.id ?? null)}
+        disabled={!payment.canPay || !address || isCouponLoading}
+        onPress={() => address && payment.run(address, coupon)}
       />
     </>
   );

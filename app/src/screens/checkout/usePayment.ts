@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { call, useAction, useHasPassed, useOnline } from '../../api';
 import { createAppUrl } from '../../integrations/appUrl';
 import { visitPayPage } from '../../integrations/payPage';
+import type { UsableCoupon } from './useCoupons';
 
 /** Takes the buyer to the gateway and back. The outcome comes through the live order, never from the return. */
 export function usePayment({ id: orderId, paymentId, holdEndsAt }: Purchase) {
@@ -11,7 +12,10 @@ export function usePayment({ id: orderId, paymentId, holdEndsAt }: Purchase) {
   // If this fails, the webhook and the server's own watch still settle the order.
   const check = useAction(() => call('orders', 'checkPayment', { orderId }));
 
-  const pay = useAction(async (address: PostalAddress, couponId: string | null) => {
+  const pay = useAction(async (address: PostalAddress, coupon: UsableCoupon | undefined) => {
+    if (coupon?.status === 'unclaimed')
+      await call('events', 'claimCoupon', { promotionId: coupon.promotion.id });
+    const couponId = coupon?.id ?? null;
     const returnUrl = createAppUrl(`checkout/${orderId}`);
     const { payUrl } = await call('orders', 'pay', { orderId, address, couponId, returnUrl });
     if (!payUrl) return;
