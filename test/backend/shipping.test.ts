@@ -1,4 +1,5 @@
 import { after, DAY, HOUR } from '@danchu/domain';
+import { describeNews } from '@danchu/domain/src/notices/catalogue';
 import { expect, test } from 'vitest';
 import { eventsOf, noticesOf, stateOf } from '../support/books';
 import { newParcel } from '../support/samples';
@@ -66,6 +67,14 @@ test('after 7 days unshipped the order refunds itself, and shipping comes too la
   await shop.settle();
   expect(await eventsOf(shop, orderId)).toEqual(['reserve', 'pay', 'auto_refund']);
   expect(refundsOf(orderId)).toHaveLength(1);
+});
+
+test('the buyer’s refund notification says that the seller cancelled', async () => {
+  const { orderId, buyer, seller } = await shop.order('paid');
+  await seller.call('orders', 'cancel', { orderId });
+
+  const [notification] = await noticesOf(shop, buyer, 'order_refunded');
+  expect(describeNews(notification, 'en').body).toContain('The seller cancelled the order.');
 });
 
 test('a buyer can ask to cancel, and the seller is told', async () => {

@@ -1,6 +1,7 @@
-import { formatWon } from '../locale';
+import { formatWon, type Locale } from '../locale';
 import { notice } from '../notices/notice';
 import { paths } from '../notices/paths';
+import type { TimelineEntry } from './documents';
 
 export interface OrderSubject {
   orderId: string;
@@ -15,6 +16,31 @@ export const aboutOrder = {
   topic: 'orders',
   path: ({ orderId }: OrderSubject) => paths.order(orderId),
 } as const;
+
+interface RefundPayload extends OrderSum {
+  /** The event that caused the refund. Absent on older notifications. */
+  event?: TimelineEntry['event'];
+}
+
+/** Refunds that follow a dispute have no entry: both sides already know their cause. */
+const REFUND_CAUSES: Partial<Record<TimelineEntry['event'], Record<Locale, string>>> = {
+  seller_cancel: { ko: '판매자가 주문을 취소했어요.', en: 'The seller cancelled the order.' },
+  buyer_cancel: {
+    ko: '발송 기한이 지나 주문이 취소됐어요.',
+    en: 'The order was cancelled after its shipping deadline.',
+  },
+  auto_refund: { ko: '7일 동안 발송되지 않았어요.', en: 'The order was not shipped in 7 days.' },
+  ban_refund: { ko: '판매자 계정이 정지됐어요.', en: 'The seller’s account was banned.' },
+};
+
+function prependRefundCause(
+  body: string,
+  event: TimelineEntry['event'] | undefined,
+  locale: Locale,
+): string {
+  const cause = event && REFUND_CAUSES[event];
+  return cause ? `${cause[locale]} ${body}` : body;
+}
 
 export const orderNotices = {
   order_paid: notice<OrderSubject>({
@@ -125,28 +151,44 @@ export const orderNotices = {
       `Seven days have passed since “${title}” shipped.`,
     ],
   }),
-  order_refunded: notice<OrderSum>({
+  order_refunded: notice<RefundPayload>({
     ...aboutOrder,
     mailed: true,
-    ko: ({ title, amount }) => [
+    ko: ({ title, amount, event }) => [
       '주문을 환불해 드려요',
-      `‘${title}’ 결제 금액 ${formatWon(amount, 'ko')}을 전액 돌려드려요.`,
+      prependRefundCause(
+        `‘${title}’ 결제 금액 ${formatWon(amount, 'ko')}을 전액 돌려드려요.`,
+        event,
+        'ko',
+      ),
     ],
-    en: ({ title, amount }) => [
+    en: ({ title, amount, event }) => [
       'Your order is refunded',
-      `You get back all ${formatWon(amount, 'en')} that you paid for “${title}”.`,
+      prependRefundCause(
+        `You get back all ${formatWon(amount, 'en')} that you paid for “${title}”.`,
+        event,
+        'en',
+      ),
     ],
   }),
-  sale_refunded: notice<OrderSubject>({
+  sale_refunded: notice<RefundPayload>({
     ...aboutOrder,
     mailed: true,
-    ko: ({ title }) => [
+    ko: ({ title, event }) => [
       '판매한 주문이 환불됐어요',
-      `‘${title}’ 결제 금액을 구매자에게 돌려줬어요. 상품은 숨김 처리됐어요.`,
+      prependRefundCause(
+        `‘${title}’ 결제 금액을 구매자에게 돌려줬어요. 상품은 숨김 처리됐어요.`,
+        event,
+        'ko',
+      ),
     ],
-    en: ({ title }) => [
+    en: ({ title, event }) => [
       'A sale was refunded',
-      `The buyer of “${title}” gets their money back, and the listing is hidden.`,
+      prependRefundCause(
+        `The buyer of “${title}” gets their money back, and the listing is hidden.`,
+        event,
+        'en',
+      ),
     ],
   }),
   prize_address_given: notice<OrderSubject>({

@@ -1,4 +1,11 @@
-import { idOf, type Actor, type News, type Order, type OrderEvent } from '@danchu/domain';
+import {
+  idOf,
+  type Actor,
+  type News,
+  type Order,
+  type OrderEvent,
+  type TimelineEntry,
+} from '@danchu/domain';
 import type { Tx } from '../../core/transaction';
 import { notify } from '../notifications/notify';
 
@@ -6,6 +13,7 @@ interface OrderFacts {
   orderId: string;
   title: string;
   amount: number;
+  event?: TimelineEntry['event'];
 }
 
 type TypesFedBy<N, Facts> = N extends News
@@ -56,10 +64,12 @@ export function tellAbout(
   type: OrderNoticeType,
   occasion: string | number = order.timeline.length,
 ) {
+  const lastEntry = order.timeline.at(-1);
   const payload: OrderFacts = {
     orderId: order.id,
     title: order.listing.title,
     amount: order.total,
+    ...(order.state === 'refunded' && lastEntry && { event: lastEntry.event }),
   };
   notify(tx, userId, { type, payload } as News, idOf(order.id, occasion));
 }
