@@ -1,5 +1,6 @@
-import type { Payout } from '@danchu/domain';
+import { dayOf, type Day, type Payout } from '@danchu/domain';
 import { StyleSheet, View } from 'react-native';
+import { serverNow } from '../../api';
 import { useFormat, useText } from '../../i18n';
 import { payoutText } from '../../i18n/text/payouts';
 import { space } from '../../theme';
@@ -14,18 +15,20 @@ const TONES = {
   void: 'neutral',
 } as const;
 
-function stageOf({ state, heldFor, transferId, awaitsAccount }: Payout) {
+function getStage({ state, heldFor, transferId, awaitsAccount, scheduledFor }: Payout, today: Day) {
   if (state === 'held') return heldFor ?? 'dispute';
   if (state !== 'scheduled') return state;
   if (transferId) return 'on_its_way';
-  return awaitsAccount ? 'needs_account' : 'scheduled';
+  if (awaitsAccount) return 'needs_account';
+  // A payout keeps its `scheduledFor` through a hold, a failed transfer or a missing bank account.
+  return scheduledFor && scheduledFor < today ? 'overdue' : 'scheduled';
 }
 
 /** Where a seller's money is. */
 export function PayoutStatus({ payout }: { payout: Payout }) {
   const t = useText(payoutText);
   const format = useFormat();
-  const stage = stageOf(payout);
+  const stage = getStage(payout, dayOf(serverNow()));
   const day = payout.sentAt ?? payout.scheduledFor;
   return (
     <View style={styles.status}>

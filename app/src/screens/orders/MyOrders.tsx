@@ -20,7 +20,10 @@ export function MyOrders({ userId, header }: { userId: string; header: ReactNode
   const go = useGo();
   const { data: waiting = [] } = useRead(ordersWaitingOn(userId), { live: true });
   const waitingAs = (role: Side) => waiting.filter((order) => order[`${role}Id`] === userId);
-  const [side, setSide] = useState<Side>(waitingAs('seller').length > 0 ? 'seller' : 'buyer');
+  const [selectedSide, setSelectedSide] = useState<Side | null>(null);
+  // The tab stays mounted, so a sale can arrive after the first render.
+  if (selectedSide === null && waitingAs('seller').length > 0) setSelectedSide('seller');
+  const side = selectedSide ?? 'buyer';
   const pages = usePages(side === 'buyer' ? purchasesOf(userId) : salesOf(userId), {
     live: true,
     keep: true,
@@ -63,7 +66,7 @@ export function MyOrders({ userId, header }: { userId: string; header: ReactNode
       header={
         <View style={styles.header}>
           {header}
-          <SegmentedTabs tabs={tabs} value={side} onChange={setSide} />
+          <SegmentedTabs tabs={tabs} value={side} onChange={setSelectedSide} />
         </View>
       }
       empty={empty}

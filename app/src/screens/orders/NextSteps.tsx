@@ -27,8 +27,14 @@ export function NextSteps(props: OrderProps) {
   }
   if (allowed.includes('buyer_cancel'))
     return <StepButton {...props} event="buyer_cancel" variant="primary" />;
-  if (order.state === 'paid' && order.cancelAskedAt)
-    return <StatusMessage tone="warning" message={t(`cancelAsked.${side}`)} />;
+  if (order.state === 'paid' && order.cancelAskedAt) {
+    return (
+      <View style={styles.steps}>
+        <StatusMessage tone="warning" message={t(`cancelAsked.${side}`)} />
+        <StepButton {...props} event="seller_cancel" />
+      </View>
+    );
+  }
   if (!allowed.includes('confirm')) return null;
 
   return (

@@ -21,7 +21,8 @@ export function WaysOut(props: OrderProps) {
     <View style={styles.ways}>
       <StepButton {...props} event="let_go" />
       <StepButton {...props} event="ask_to_cancel" />
-      <StepButton {...props} event="seller_cancel" />
+      {/* After a cancellation request, NextSteps shows this button under the request. */}
+      {!order.cancelAskedAt && <StepButton {...props} event="seller_cancel" />}
       {canReport && order.state === 'paid' && (
         <Button
           label={t('reportProblem')}
