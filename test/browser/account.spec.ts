@@ -31,7 +31,7 @@ test('a profile is edited, and Back asks before it loses the typing', async ({ s
 
 test('the address book always has one default', async ({ shop, open }) => {
   const member = await shop.member({ address: true });
-  const page = await open('/settings/addresses', { as: member });
+  const page = await open('/settings/addresses', { as: member, animations: true });
   const theDefault = page.getByRole('listitem').filter({ hasText: 'Default' });
 
   await getButton(page, 'Add address').click();

@@ -12,7 +12,7 @@ test('check 6: Escrow hold', { tag: '@alone' }, async ({ shop, open }) => {
   const [seller, buyer] = await Promise.all([shop.member(), shop.member()]);
   const item = await shop.item(seller);
 
-  const buying = await open(`/items/${item.id}`, { as: buyer });
+  const buying = await open(`/items/${item.id}`, { as: buyer, animations: true });
   await getButton(buying, 'Buy').click();
   await getButton(buying, 'Add address').click();
   await buying.getByLabel('Recipient').fill('김단추');
@@ -25,7 +25,7 @@ test('check 6: Escrow hold', { tag: '@alone' }, async ({ shop, open }) => {
   await getButton(buying, 'Approve payment').click();
   await expect(heading(buying, 'Waiting to be shipped')).toBeVisible();
 
-  const selling = await open('/my', { as: seller });
+  const selling = await open('/my', { as: seller, animations: true });
   await getButton(selling, 'Payouts').click();
   await expect(getText(selling, 'Nothing sent yet')).toBeVisible();
   await getButton(selling, 'Add account').click();

@@ -17,7 +17,7 @@ test('search by text, under each sort and every filter', async ({ shop, open }) 
     item: { ...luxury, title: `울 머플러 ${word}`, price: 90_000 },
   });
 
-  const page = await open('/search');
+  const page = await open('/search', { animations: true });
   const box = page.getByRole('searchbox');
   await box.pressSequentially(`자켓 ${word}`);
   await expectTiles(page, '재킷');

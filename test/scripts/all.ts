@@ -1,18 +1,15 @@
-// `npm test`. Two queues of layers run concurrently, so that neither of two cores is idle while a
-// stack starts or a serial test waits.
+// `npm test`. Two layers run at a time, so that neither of two cores is idle while a stack starts
+// or a serial test waits.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
+import pMap from 'p-map';
 
-const QUEUES = [
-  // `browser` ends with serial tests, so it runs while the other queue is still busy.
-  // `indexes` reads the queries that `browser` and `emulated` recorded.
-  ['browser', 'emulated', 'indexes'],
-  ['lint', 'types', 'unit', 'screen', 'product'],
-];
+/** Longest first, so that the run does not end with one long layer on one core. */
+const LAYERS = ['browser', 'product', 'emulated', 'screen', 'lint', 'unit', 'types'];
 
-// Babel, ESLint and TypeScript allocate many short-lived objects, and a larger young generation
-// shortens their garbage collection.
+// Babel and ESLint allocate many short-lived objects, and a larger young generation shortens their
+// garbage collection.
 const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
 
 async function runLayer(layer: string) {
@@ -29,14 +26,10 @@ async function runLayer(layer: string) {
   return { layer, passed: exitCode === 0, seconds };
 }
 
-async function runQueue(layers: string[]) {
-  const results = [];
-  for (const layer of layers) results.push(await runLayer(layer));
-  return results;
-}
-
 async function main() {
-  const results = (await Promise.all(QUEUES.map(runQueue))).flat();
+  const results = await pMap(LAYERS, runLayer, { concurrency: 2 });
+  // It reads the queries that `browser` and `emulated` recorded.
+  results.push(await runLayer('indexes'));
   console.table(results);
   if (results.some(({ passed }) => !passed)) process.exitCode = 1;
 }

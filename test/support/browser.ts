@@ -16,6 +16,8 @@ interface OpenOptions {
   locale?: Locale;
   width?: number;
   push?: 'denied';
+  /** Animations take a fifth of a test's CPU time, so a page asks for reduced motion by default. */
+  animations?: boolean;
   /**
    * Bypasses the page pool. Set it for an empty HTTP cache, or before a change that
    * `PagePool.releasePage` cannot reset, such as `page.clock` or `addInitScript`.
@@ -85,6 +87,7 @@ export const test = base.extend<Fixtures, { stack: StackShop; pagePool: PagePool
       }, storageEntries);
 
       await page.setViewportSize({ width, height: viewport!.height });
+      await page.emulateMedia({ reducedMotion: options.animations ? 'no-preference' : 'reduce' });
       consoleMonitor.attach(page.context());
       await page.goto(path);
       return page;
