@@ -46,7 +46,8 @@ export const wardrobeActions = {
   }),
   /** What these influencers have listed so far is no longer new to the caller. */
   markSeen: action({
-    access: 'member',
+    // It updates only the caller's existing follows, so `member` would add a read and no protection.
+    access: 'signed_in',
     rateLimit: FOLLOW_RATE,
     input: v.object({ influencerIds: v.pipe(v.array(idField), v.maxLength(MAX_FOLLOWS)) }),
   }),

@@ -79,12 +79,12 @@ export const mute: Handler<'wardrobes', 'mute'> = async (ctx, member, { influenc
   if (!written) throw new Refusal('not_following');
 };
 
-export const markSeen: Handler<'wardrobes', 'markSeen'> = async (ctx, member, input) => {
+export const markSeen: Handler<'wardrobes', 'markSeen'> = async (ctx, { uid }, input) => {
   const seenAt = ctx.clock.now();
   await pMap(
     new Set(input.influencerIds),
     (influencerId) =>
-      followDoc(ctx, member.id, influencerId).update({ seenAt }).catch(ignoring(isMissing)),
+      followDoc(ctx, uid, influencerId).update({ seenAt }).catch(ignoring(isMissing)),
     { concurrency: 25 },
   );
 };
