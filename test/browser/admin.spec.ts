@@ -1,6 +1,7 @@
 import { after, dayOf, HOUR, idOf } from '@danchu/domain';
 import { readHolidays } from '@danchu/functions/services/holidays/table';
-import { deliveryJob, newNotification } from '@danchu/functions/services/notifications/notify';
+import { deliveryJob } from '@danchu/functions/services/notifications/delivery';
+import { newNotification } from '@danchu/functions/services/notifications/notify';
 import { newJob } from '@danchu/functions/workers/jobs';
 import { expect, test } from '../support/browser';
 import { getButton } from '../support/locators';

@@ -1,8 +1,8 @@
-import type { Account, News, Notification } from '@danchu/domain';
+import type { News } from '@danchu/domain';
 import pMap from 'p-map';
-import type { Context } from '../../core/context';
-import { enqueueOnce, type JobKind } from '../../workers/jobs';
-import { deliver, deliveryJob, newNotification } from './notify';
+import type { JobKind } from '../../workers/jobs';
+import { deliverNotification } from './delivery';
+import { newNotification } from './notify';
 
 /** A crash can repeat the push or mail of at most this many readers. */
 const READERS_PER_CHECKPOINT = 100;
@@ -14,12 +14,6 @@ export interface GroupNews {
   subject: string;
 }
 
-/** A mail that fails is tried again by a job of its own, so that one address holds up no other. */
-const deliverOrDefer = (ctx: Context, notification: Notification, reader: Account) =>
-  deliver(ctx, notification, reader).catch(() =>
-    enqueueOnce(ctx, deliveryJob, notification.id, notification),
-  );
-
 /** Pushes and mails one batch of a fan-out. Batches are delivered side by side. */
 export const groupDeliveryJob: JobKind<GroupNews> = {
   name: 'deliverToGroup',
@@ -29,8 +23,10 @@ export const groupDeliveryJob: JobKind<GroupNews> = {
       const end = start + READERS_PER_CHECKPOINT;
       await pMap(
         await ctx.db.findAll('accounts', userIds.slice(start, end)),
-        (reader) =>
-          deliverOrDefer(ctx, newNotification(reader.id, news, subject, ctx.clock.now()), reader),
+        (reader) => {
+          const notification = newNotification(reader.id, news, subject, ctx.clock.now());
+          return deliverNotification(ctx, notification, reader);
+        },
         { concurrency: CONCURRENCY },
       );
       if (end < userIds.length) await checkpoint(String(end));

@@ -1,5 +1,5 @@
 import type { Work } from '../../workers/jobs';
+import { deliveryJob, mailRetryJob } from './delivery';
 import { groupDeliveryJob } from './groupDelivery';
-import { deliveryJob } from './notify';
 
-export const notificationWork: Work = { jobs: [deliveryJob, groupDeliveryJob] };
+export const notificationWork: Work = { jobs: [deliveryJob, groupDeliveryJob, mailRetryJob] };

@@ -13,6 +13,7 @@ const TASKS = [
     [
       'deliver',
       'deliverToGroup',
+      'retryMail',
       'announceItem',
       'announceMarket',
       'announceDrawResult',
