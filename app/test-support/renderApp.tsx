@@ -5,6 +5,7 @@ import { AppState, DeviceEventEmitter, Linking } from 'react-native';
 import { queryClient } from '../src/api';
 import '../src/components/toast/Toaster';
 import { handDeviceTo } from '../src/device/storage';
+import type { PushService } from '../src/integrations/pushService';
 import { useSession } from '../src/session';
 import { useOwnership } from '../src/session/owner';
 import { App } from '../src/shell/App';
@@ -62,12 +63,12 @@ export async function resetDevice(role: string | null) {
 }
 
 /** A cold start of the whole app, by a deep link if `url` is given. The device's storage is kept. */
-export async function launchApp(url: string | null = null) {
+export async function launchApp(url: string | null = null, push?: PushService) {
   queryClient.clear();
   useSession.setState(useSession.getInitialState(), true);
   useOwnership.setState(useOwnership.getInitialState());
   jest.mocked(getLinkingURL).mockReturnValue(url);
-  const view = render(<App settings={settings} media={media} />);
+  const view = render(<App settings={settings} media={media} push={push} />);
   await flushUpdates();
   return view;
 }

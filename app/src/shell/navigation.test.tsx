@@ -6,13 +6,15 @@ import {
   pressButton,
   pressTab,
   receiveLink,
+  returnToForeground,
 } from '../../test-support/renderApp';
 import { SECOND } from '@danchu/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Keyboard, ScrollView } from 'react-native';
+import { Keyboard, Linking, ScrollView } from 'react-native';
 import { pressAndroidBack } from '../../test-support/androidBack';
 import { backend, client } from '../../test-support/fakeFirebase';
 import { Failure, shareRows } from '../api';
+import { usePushRegistration } from '../session/push';
 import { go } from './navigator';
 
 describe('navigation', () => {
@@ -69,6 +71,16 @@ describe('navigation', () => {
     expect(screen.getByLabelText('Postcode')).toHaveDisplayValue('04524');
   });
 
+  test('a half-typed tracking number is restored when its order is opened again', async () => {
+    const { orders } = backend.getState().documents;
+    orders!.push({ ...orders![1], id: 'sold', state: 'paid', buyerId: 'seller', sellerId: 'me' });
+    await launchApp('danchu://orders/sold');
+    fireEvent.changeText(screen.getByLabelText('Tracking number'), '6543');
+    await pressAndroidBack();
+    await receiveLink('danchu://orders/sold');
+    expect(screen.getByLabelText('Tracking number')).toHaveDisplayValue('6543');
+  });
+
   test('leaving a screen dismisses the keyboard', async () => {
     const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
     await launchApp('danchu://search');
@@ -114,6 +126,16 @@ describe('data that changed while it was out of view', () => {
     await pressAndroidBack();
     await flushUpdates();
     expect(screen.queryByText('seller')).toBeNull();
+  });
+
+  test('push permission is read again after a visit to the system settings', async () => {
+    const register = jest.fn().mockResolvedValueOnce('denied').mockResolvedValue('granted');
+    const push = { register, unregister: jest.fn(), onReceive: () => jest.fn() };
+    jest.mocked(Linking.openSettings).mockResolvedValue();
+    await launchApp('danchu://settings/notifications', push);
+    await pressButton('Open device settings');
+    await returnToForeground();
+    expect(usePushRegistration.getState().permission).toBe('granted');
   });
 
   test('a wardrobe recounts an item that sold while Reviews was open', async () => {

@@ -8,6 +8,7 @@ import { Button } from '../Button';
 import { ErrorMessage } from '../ErrorMessage';
 import { SelectField } from '../forms/SelectField';
 import { TextField } from '../forms/TextField';
+import { useFieldDraft } from '../forms/useFieldDraft';
 import { useSchemaForm } from '../forms/useSchemaForm';
 
 interface Props {
@@ -39,6 +40,7 @@ export function TrackingForm({
       onShipped?.({ carrier, trackingNo });
     },
   });
+  useFieldDraft(form, 'trackingNo', `${purpose}:${orderIds[0]}`);
 
   return (
     <View style={styles.form}>

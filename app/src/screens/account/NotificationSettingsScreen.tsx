@@ -3,7 +3,6 @@ import { useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { commit, updating, useOnline } from '../../api';
 import { Card } from '../../components/Card';
-import { openSystemSettings } from '../../components/externalLinks';
 import { Screen } from '../../components/Screen';
 import { StatusMessage } from '../../components/StatusMessage';
 import { Text } from '../../components/Text';
@@ -13,7 +12,7 @@ import { useText } from '../../i18n';
 import { accountText } from '../../i18n/text/account';
 import { useServices } from '../../integrations/services';
 import { useMember } from '../../session';
-import { usePushRegistration } from '../../session/push';
+import { openPushSettings, usePushRegistration } from '../../session/push';
 
 function PushProblem() {
   const t = useText(accountText);
@@ -22,7 +21,7 @@ function PushProblem() {
   if (!push) return <StatusMessage title={t('pushMissing')} message={t('pushDeniedBody')} />;
   if (permission !== 'denied') return null;
   const action =
-    Platform.OS === 'web' ? undefined : { label: t('openSettings'), onPress: openSystemSettings };
+    Platform.OS === 'web' ? undefined : { label: t('openSettings'), onPress: openPushSettings };
   return (
     <StatusMessage
       tone="warning"

@@ -15,6 +15,7 @@ import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { TextField } from '../../components/forms/TextField';
+import { useFieldDraft } from '../../components/forms/useFieldDraft';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { useAllowedEvents } from '../../components/orders/useOrderTime';
 import { Section } from '../../components/Section';
@@ -42,6 +43,7 @@ export function RulingForm({ order, dispute }: { order: Purchase; dispute: Dispu
     defaultValues: { orderId: order.id, reason: '', upheldReason: dispute.reason },
     onSubmit: (_typed, checked) => setDecision(checked),
   });
+  useFieldDraft(form, 'reason', `ruling:${order.id}:${dispute.createdAt.getTime()}`);
   const upheldReason = useWatch({ control: form.control, name: 'upheldReason' }) ?? dispute.reason;
   if (sideOf(order, user)) return <StatusMessage tone="warning" message={t('ownOrder')} />;
 
