@@ -1,4 +1,4 @@
-import { availability, MINUTE } from '@danchu/domain';
+import { availability, canRelist, MINUTE } from '@danchu/domain';
 import { transact } from '@danchu/functions/core/transaction';
 import { standingJobs } from '@danchu/functions/services/trust/standingJobs';
 import { suspendSeller } from '@danchu/functions/services/trust/suspension';
@@ -97,6 +97,20 @@ test('reinstating brings back only what the suspension hid, and frees the payout
   expect((await shop.get('payouts', orderId)).state).toBe('scheduled');
   expect((await shop.get('users', seller.id)).record.suspended).toBe(false);
   expect(await refusalOf(decide(operator, seller, 'ban'))).toEqual({ code: 'already_decided' });
+});
+
+test.each([
+  ['counterfeit', false],
+  ['not_as_described', true],
+] as const)('after a refund for %s, canRelist is %s', async (upheldReason, expected) => {
+  const shop = openShop();
+  const operator = await shop.operator();
+  const { item, orderId } = await shop.order('disputed');
+
+  const ruling = { outcome: 'refund', reason: 'See the photos', upheldReason } as const;
+  await operator.call('admin', 'resolveDispute', { orderId, ...ruling });
+
+  expect(canRelist(await shop.get('items', item.id))).toBe(expected);
 });
 
 test('the last decision wins when one overtakes the job of another', async () => {

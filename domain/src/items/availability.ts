@@ -28,6 +28,10 @@ export const isAwaitingMarket = (item: Pick<Item, 'opensAt'>, now: Date): boolea
 export const hasOrder = ({ liveOrder, hiddenFor }: Causes): boolean =>
   liveOrder !== null || hiddenFor.includes('refund');
 
+/** A refunded item can be listed again as a copy, unless it is hidden for another reason too. */
+export const canRelist = ({ hiddenFor }: Causes): boolean =>
+  hiddenFor.length === 1 && hiddenFor[0] === 'refund';
+
 /** The smallest picture that stands for a listing. */
 export const coverKeyOf = (listing: Pick<Listing, 'thumbnailKey' | 'photoKeys'>): string | null =>
   listing.thumbnailKey ?? listing.photoKeys[0] ?? null;

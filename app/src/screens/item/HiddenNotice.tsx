@@ -1,4 +1,4 @@
-import type { Item } from '@danchu/domain';
+import { canRelist, type Item } from '@danchu/domain';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { StatusMessage } from '../../components/StatusMessage';
 import { useText } from '../../i18n';
@@ -13,7 +13,6 @@ export function HiddenNotice({ item }: { item: Item }) {
   const isMine = useMyId() === item.sellerId;
   if (item.listed) return null;
 
-  const canListAgain = isMine && item.hiddenFor.every((reason) => reason === 'refund');
   const listAgain = { label: t('listAgain'), onPress: () => go.to('Relist', { itemId: item.id }) };
   return (
     <StatusMessage
@@ -21,7 +20,7 @@ export function HiddenNotice({ item }: { item: Item }) {
       icon={EyeOff}
       title={t('hiddenTitle')}
       message={item.hiddenFor.map((reason) => t(`hidden.${reason}`)).join(' ')}
-      action={canListAgain ? listAgain : undefined}
+      action={isMine && canRelist(item) ? listAgain : undefined}
     />
   );
 }

@@ -1,14 +1,25 @@
+import { canRelist } from '@danchu/domain';
+import { StyleSheet, View } from 'react-native';
+import { useRead } from '../../api';
+import { itemById } from '../../api/queries/items';
 import { Button } from '../../components/Button';
 import type { OrderProps } from '../../components/orders/progress';
 import { StepButton } from '../../components/orders/StepButton';
 import { useAllowedEvents } from '../../components/orders/useOrderTime';
 import { StatusMessage } from '../../components/StatusMessage';
-import { StyleSheet, View } from 'react-native';
 import { useText } from '../../i18n';
 import { orderText } from '../../i18n/text/orders';
 import { useGo } from '../../shell/go';
 import { space } from '../../theme';
 import { NotArrived } from './NotArrived';
+
+function RelistButton({ itemId }: { itemId: string }) {
+  const t = useText(orderText);
+  const go = useGo();
+  const item = useRead(itemById(itemId)).data;
+  if (!item || !canRelist(item)) return null;
+  return <Button label={t('relist')} onPress={() => go.to('Relist', { itemId })} />;
+}
 
 /** What moves the order on. */
 export function NextSteps(props: OrderProps) {
@@ -23,7 +34,7 @@ export function NextSteps(props: OrderProps) {
   if (order.state === 'disputed')
     return <Button label={t('openDispute')} onPress={() => go.to('Dispute', link)} />;
   if (order.state === 'refunded' && side === 'seller' && order.kind === 'purchase') {
-    return <Button label={t('relist')} onPress={() => go.to('Relist', { itemId: order.itemId })} />;
+    return <RelistButton itemId={order.itemId} />;
   }
   if (allowed.includes('buyer_cancel'))
     return <StepButton {...props} event="buyer_cancel" variant="primary" />;

@@ -1,4 +1,4 @@
-import type { Item } from '@danchu/domain';
+import { canRelist, type Item } from '@danchu/domain';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, View } from 'react-native';
 import { serverNow } from '../../api';
@@ -46,11 +46,12 @@ function Standing({ item }: { item: Item }) {
   );
 }
 
-function NextStep({ item: { id: itemId, title, state, hiddenFor, liveOrder } }: { item: Item }) {
+function NextStep({ item }: { item: Item }) {
   const t = useText(listingText);
   const go = useGo();
+  const { id: itemId, title, state, liveOrder } = item;
 
-  if (state === 'hidden' && hiddenFor.every((reason) => reason === 'refund')) {
+  if (canRelist(item)) {
     return (
       <Button
         label={t('listAgain')}

@@ -1,4 +1,10 @@
-import { availability, type Item, type Purchase } from '@danchu/domain';
+import {
+  availability,
+  type HideReason,
+  type Item,
+  type Purchase,
+  type Ruling,
+} from '@danchu/domain';
 import type { Tx } from '../../core/transaction';
 import { updateItem } from '../items/store';
 import { onHoldLapsed } from '../markets/watchers';
@@ -21,10 +27,12 @@ export async function freeItem(tx: Tx, order: Purchase) {
   if (item.listed) onHoldLapsed(tx, item, order.id);
 }
 
-export async function hideRefundedItem(tx: Tx, order: Purchase) {
+/** A counterfeit is also hidden for `moderation`, so that the app does not offer to relist it. */
+export async function hideRefundedItem(tx: Tx, order: Purchase, { upheld }: Ruling) {
+  const reasons: HideReason[] = upheld === 'counterfeit' ? ['refund', 'moderation'] : ['refund'];
   await changeItem(tx, order, ({ hiddenFor }) => ({
     liveOrder: null,
-    hiddenFor: [...hiddenFor, 'refund'],
+    hiddenFor: [...hiddenFor, ...reasons],
   }));
 }
 

@@ -65,7 +65,13 @@ function timesOnEntering(state: Order['state'], order: Order, now: Date): EventD
 }
 
 /** What a change of state does to the item, the coupon and the money. */
-async function applyEffects(tx: Tx, from: Order['state'], order: Purchase, happenedAt: Date) {
+async function applyEffects(
+  tx: Tx,
+  from: Order['state'],
+  order: Purchase,
+  happenedAt: Date,
+  ruling: Ruling,
+) {
   if (from === 'pending_payment') await endHold(tx, order, happenedAt);
 
   switch (order.state) {
@@ -84,7 +90,7 @@ async function applyEffects(tx: Tx, from: Order['state'], order: Purchase, happe
       if (from === 'disputed') tx.update('payouts', order.id, { state: 'void', heldFor: null });
       startRefund(tx, order);
       await returnCoupon(tx, order);
-      return hideRefundedItem(tx, order);
+      return hideRefundedItem(tx, order, ruling);
   }
 }
 
@@ -123,11 +129,11 @@ export async function applyEvent(
   );
   tx.set('orders', next.id, next);
 
-  if (to && next.kind === 'purchase') await applyEffects(tx, order.state, next, happenedAt);
-  if (to && next.kind === 'purchase' && order.state === 'disputed') {
+  if (to && next.kind === 'purchase') {
     const returnRuling = to === 'refunded' ? order.itemReturn?.ruling : undefined;
     const finalRuling = ruling ?? returnRuling ?? { by, reason: '', upheld: null };
-    await closeDispute(tx, next, finalRuling, happenedAt);
+    await applyEffects(tx, order.state, next, happenedAt, finalRuling);
+    if (order.state === 'disputed') await closeDispute(tx, next, finalRuling, happenedAt);
   }
   await recordOrderChange(tx, order, next);
   tellParties(tx, next, event, by);
