@@ -140,6 +140,8 @@ test('“Just sold” offers the rest of the wardrobe, and an alert if the hold 
   await expect(page).toBeAccessible();
 
   await quicker.call('orders', 'cancel', { orderId });
+  // A trial click fails if the sheet's backdrop covers the toast.
+  await getButton(page.getByRole('status'), /A piece you missed is back/).click({ trial: true });
   await getButton(page, 'Back to the piece').click();
   await expect(getButton(page, 'Buy')).toBeEnabled();
   await page.goto('/notifications');

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager, { Toast } from 'toastify-react-native';
 import type { ToastContent } from '.';
+import { useOnline } from '../../api/online';
 import { colors, floatingShadow, radius, size, space } from '../../theme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -15,6 +16,10 @@ import { useAnnouncement } from '../useAnnouncement';
 const ICONS = { success: CircleCheck, danger: CircleAlert, info: Bell };
 /** Under the header, where it hides neither Back nor a screen's main button. */
 const TOP_OFFSET = 68;
+/** The Offline banner moves the header down by one line of text and its padding. */
+const OFFLINE_TOP_OFFSET = TOP_OFFSET + 36;
+/** A toast with `onPress` previews a notification, whose full text is in the notification list. */
+const MAX_PREVIEW_LINES = 3;
 
 function ToastView({ title, message, tone = 'info', onPress }: ToastContent) {
   const Icon = ICONS[tone];
@@ -28,7 +33,11 @@ function ToastView({ title, message, tone = 'info', onPress }: ToastContent) {
             {title}
           </Text>
         ) : null}
-        <Text variant={title ? 'caption' : 'control'} tone="inverse">
+        <Text
+          variant={title ? 'caption' : 'control'}
+          tone="inverse"
+          numberOfLines={onPress ? MAX_PREVIEW_LINES : undefined}
+        >
           {message}
         </Text>
       </View>
@@ -51,6 +60,7 @@ const views = { default: ({ props }: { props: ToastContent }) => <ToastView {...
 
 export function Toaster({ toast }: { toast: ToastContent }) {
   const { top } = useSafeAreaInsets();
+  const topOffset = useOnline() ? TOP_OFFSET : OFFLINE_TOP_OFFSET;
   useEffect(() => {
     Toast.show({ props: toast, visibilityTime: (toast.tone === 'success' ? 3 : 5) * SECOND });
   }, [toast]);
@@ -60,7 +70,7 @@ export function Toaster({ toast }: { toast: ToastContent }) {
         config={views}
         useModal={false}
         showProgressBar={false}
-        topOffset={top + TOP_OFFSET}
+        topOffset={top + topOffset}
       />
     </View>
   );
@@ -77,10 +87,13 @@ const styles = StyleSheet.create({
     minHeight: size.touch,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
+    // Separates the toast from a dark banner or photo behind it.
+    borderWidth: 1,
+    borderColor: colors.strongLine,
     borderRadius: radius.card,
     backgroundColor: colors.text,
     boxShadow: floatingShadow,
   },
-  danger: { backgroundColor: colors.danger },
+  danger: { borderColor: colors.danger, backgroundColor: colors.danger },
   words: { flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { currentLocale, errorText } from '../../i18n';
 import { lateModule } from '../lateModule';
+import { ToastLayer } from './ToastLayer';
 
 export interface ToastContent {
   message: string;
@@ -30,11 +30,5 @@ export const showError = (error: unknown): void =>
 export function ToastHost() {
   const Toaster = toaster.useModule()?.Toaster;
   const { toast } = useLatest();
-  return (
-    <View role="status" style={[StyleSheet.absoluteFill, styles.host]}>
-      {Toaster && toast && <Toaster toast={toast} />}
-    </View>
-  );
+  return <ToastLayer>{Toaster && toast && <Toaster toast={toast} />}</ToastLayer>;
 }
-
-const styles = StyleSheet.create({ host: { pointerEvents: 'box-none' } });
