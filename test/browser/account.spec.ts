@@ -36,6 +36,10 @@ test('the address book always has one default', async ({ shop, open }) => {
 
   await getButton(page, 'Add address').click();
   await getField(page, 'Recipient').fill('박준');
+  await getButton(page, 'Close').click();
+  await expect(page.getByRole('dialog', { name: 'Leave without saving?' })).toBeVisible();
+  await expect(getField(page, 'Recipient'), 'A covered sheet is hidden').toHaveCount(0);
+  await getButton(page, 'Keep editing').click();
   await getField(page, 'Phone').fill('+82 10 9876 5432');
   await getField(page, 'Postcode').fill('0478');
   await getField(page, 'Street address').fill('서울 성동구 연무장길 12');
