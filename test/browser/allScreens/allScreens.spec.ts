@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { ROUTE_NAMES } from '../../../app/src/shell/routes';
 import { expect, test } from '../../support/browser';
 import { getButton } from '../../support/locators';
-import { findOverflowingContent, findRawValues } from './defects';
+import { findOverflowingContent, findRawValues, findSplitNumbers } from './defects';
 import { createFixture, type Fixture } from './fixture';
 import { getFirstMatch, getPath, navigateToScreen, waitUntilLoaded } from './navigation';
 import { getScreenCases, ROLES } from './screenCases';
@@ -13,6 +13,7 @@ const NARROWEST_WIDTH = 320;
 async function expectNoDefects(page: Page, locale: Locale) {
   await expect.soft.poll(() => findOverflowingContent(page), 'No horizontal overflow').toEqual([]);
   expect.soft(await findRawValues(page), 'No raw keys or values').toEqual([]);
+  expect.soft(await findSplitNumbers(page), 'No number split across lines').toEqual([]);
   // Roles, labels and colours do not depend on the locale, and axe is the slowest check.
   if (locale === 'ko') await expect.soft(page).toBeAccessible();
 }

@@ -30,6 +30,26 @@ function filterOverflowingContent(elements: Element[]): string[] {
 export const findOverflowingContent = (page: Page) =>
   page.locator(TEXT_AND_ICON_SELECTOR).evaluateAll(filterOverflowingContent);
 
+/** Runs in the page. Returns each number with thousands separators that wraps onto a second line. */
+function collectSplitNumbers(elements: Element[]): string[] {
+  const textNodes = elements
+    .flatMap((element) => Array.from(element.childNodes))
+    .filter((node) => node instanceof Text);
+
+  return textNodes.flatMap((node) =>
+    Array.from(node.data.matchAll(/\d+(?:,\d{3})+/g)).flatMap(({ 0: digits, index }) => {
+      const range = new Range();
+      range.setStart(node, index);
+      range.setEnd(node, index + digits.length);
+      const lineTops = new Set(Array.from(range.getClientRects(), ({ top }) => top));
+      return lineTops.size > 1 ? digits : [];
+    }),
+  );
+}
+
+export const findSplitNumbers = (page: Page) =>
+  page.locator(TEXT_AND_ICON_SELECTOR).evaluateAll(collectSplitNumbers);
+
 export async function findRawValues(page: Page): Promise<string[]> {
   const visibleText = await page.locator('body').innerText();
   return visibleText.match(RAW_VALUE) ?? [];

@@ -68,7 +68,7 @@ function getSellerCases({ itemId, marketId, orderIds }: Fixture): ScreenCase[] {
 }
 
 function getOperatorCases(fixture: Fixture): ScreenCase[] {
-  const { buyer, operator, suspendedSeller, reconciliationDay } = fixture;
+  const { buyer, operator, suspendedSeller, orderIds, reconciliationDay } = fixture;
   return [
     { route: 'Admin' },
     { route: 'AdminDisputes', expectedText: TITLE, hasDetailView: true },
@@ -85,6 +85,7 @@ function getOperatorCases(fixture: Fixture): ScreenCase[] {
     { route: 'AdminHolidays' },
     { route: 'AdminHolidayImport' },
     { route: 'AdminJobs', expectedText: '120' },
+    { route: 'Order', params: { orderId: orderIds.paid }, expectedText: TITLE },
     { route: 'AdminLog', expectedText: operator.nickname },
     { route: 'AdminReconciliations', expectedText: '12,345' },
     {

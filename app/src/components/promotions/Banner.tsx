@@ -61,7 +61,8 @@ const styles = StyleSheet.create({
   },
   picture: { flex: 1, justifyContent: 'center', backgroundColor: colors.text },
   emblem: { position: 'absolute', right: '10%' },
-  words: { width: '47%', minWidth: 160, gap: space.xs, paddingLeft: space.gutter },
+  // `minWidth` fits an eight-digit amount on one line.
+  words: { width: '47%', minWidth: 168, gap: space.xs, paddingLeft: space.gutter },
   wideWords: { paddingLeft: space.xxl },
   fullWidth: { width: '100%', paddingRight: space.gutter },
   until: { marginTop: space.xs },
