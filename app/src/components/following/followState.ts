@@ -27,8 +27,9 @@ const getTaps = (key: string): Taps => useTaps.getState()[key] ?? { changes: [] 
 const updateTaps = (key: string, fields: Partial<Taps>) =>
   useTaps.setState({ [key]: { ...getTaps(key), ...fields } });
 
-const isCallPending = (key: string) =>
-  getTaps(key).changes.some(({ changedAt }) => changedAt === null);
+const isPending = ({ changedAt }: Change) => changedAt === null;
+
+const isCallPending = (key: string) => getTaps(key).changes.some(isPending);
 
 /** Sends one call. If it fails, the optimistic state is rolled back. */
 async function sendChange(key: string, influencerId: string, following: boolean) {
@@ -88,9 +89,17 @@ function useTapsOn(influencerId: string) {
   return useTaps((all) => (myId ? all[idOf(myId, influencerId)] : undefined));
 }
 
+/** Unlike `useIsFollowing`, it ignores a tap that the server has not stored yet. */
+export const useIsFollowStored = (influencerId: string): boolean =>
+  useSession((session) => isOnAccount(session, influencerId));
+
 export function useIsFollowing(influencerId: string): boolean {
-  const stored = useSession((session) => isOnAccount(session, influencerId));
+  const stored = useIsFollowStored(influencerId);
   return useTapsOn(influencerId)?.optimisticValue ?? stored;
+}
+
+export function useIsFollowCallPending(influencerId: string): boolean {
+  return useTapsOn(influencerId)?.changes.some(isPending) ?? false;
 }
 
 /** The stored count, which may be a minute old, with the member's own taps since. */

@@ -2,11 +2,11 @@ import type { Follow } from '@danchu/domain';
 import { useRead, VISIT } from '../../api';
 import { followOf } from '../../api/queries/wardrobes';
 import { useMyId } from '../../session';
-import { useIsFollowing } from './followState';
+import { useIsFollowStored } from './followState';
 
-/** The member's follow of `influencerId`, read once a visit. Nothing is read for a non-follower. */
+/** The member's follow of `influencerId`, read once a visit. Nothing is read until it is stored. */
 export function useFollow(influencerId: string): Follow | null | undefined {
   const myId = useMyId();
-  const isFollowing = useIsFollowing(influencerId);
-  return useRead(myId && isFollowing ? followOf(myId, influencerId) : null, { maxAge: VISIT }).data;
+  const isStored = useIsFollowStored(influencerId);
+  return useRead(myId && isStored ? followOf(myId, influencerId) : null, { maxAge: VISIT }).data;
 }
