@@ -27,9 +27,8 @@ const getTaps = (key: string): Taps => useTaps.getState()[key] ?? { changes: [] 
 const updateTaps = (key: string, fields: Partial<Taps>) =>
   useTaps.setState({ [key]: { ...getTaps(key), ...fields } });
 
-const isPending = ({ changedAt }: Change) => changedAt === null;
-
-const isCallPending = (key: string) => getTaps(key).changes.some(isPending);
+const isCallPending = (key: string) =>
+  getTaps(key).changes.some(({ changedAt }) => changedAt === null);
 
 /** Sends one call. If it fails, the optimistic state is rolled back. */
 async function sendChange(key: string, influencerId: string, following: boolean) {
@@ -96,10 +95,6 @@ export const useIsFollowStored = (influencerId: string): boolean =>
 export function useIsFollowing(influencerId: string): boolean {
   const stored = useIsFollowStored(influencerId);
   return useTapsOn(influencerId)?.optimisticValue ?? stored;
-}
-
-export function useIsFollowCallPending(influencerId: string): boolean {
-  return useTapsOn(influencerId)?.changes.some(isPending) ?? false;
 }
 
 /** The stored count, which may be a minute old, with the member's own taps since. */
