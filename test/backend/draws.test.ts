@@ -2,6 +2,7 @@ import { after, DAY, HOUR, idOf, MINUTE } from '@danchu/domain';
 import { forgetMember } from '@danchu/functions/services/draws/forget';
 import { Query } from 'firebase-admin/firestore';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { selectDataSize } from '../support/dataSize';
 import type { Member } from '../support/marketplace';
 import { ADDRESS, newParcel } from '../support/samples';
 import { OPENING_TIME, openShop, refusalOf } from '../support/shop';
@@ -145,9 +146,11 @@ test('Pay on a prize order stores the address and skips the gateway', async () =
   expect((await shop.get('orders', orderId)).addressSnapshot).toEqual(ADDRESS);
 });
 
-test('20,000 entrants are all read, never more than a page at a time', async () => {
+const ENTRANT_COUNT = selectDataSize({ quick: 4_500, full: 20_000 });
+
+test(`${ENTRANT_COUNT} entrants are all read, never more than a page at a time`, async () => {
   const { shop, close, run, winnerIds } = await openDraw({ winnersCount: 100 });
-  const userIds = Array.from({ length: 20_000 }, (_, index) => `u${index}`);
+  const userIds = Array.from({ length: ENTRANT_COUNT }, (_, index) => `u${index}`);
   const entries = userIds.map((userId) => ({ id: idOf(userId, drawId), drawId, userId }));
   await Promise.all([
     shop.insert(
@@ -162,7 +165,7 @@ test('20,000 entrants are all read, never more than a page at a time', async () 
   onTestFinished(() => queries.mockRestore());
   await run();
   const sizes = queries.mock.settledResults.map(({ value }) => value.size);
-  expect(sizes.reduce((sum, size) => sum + size)).toBe(20_000);
+  expect(sizes.reduce((sum, size) => sum + size)).toBe(ENTRANT_COUNT);
   expect(Math.max(...sizes)).toBe(2_000);
   expect(await winnerIds()).toHaveLength(100);
 });

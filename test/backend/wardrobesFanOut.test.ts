@@ -5,6 +5,7 @@ import { newItemJob } from '@danchu/functions/services/wardrobes/newItem';
 import { newJob, type JobKind } from '@danchu/functions/workers/jobs';
 import { LEASE, runJob } from '@danchu/functions/workers/runJob';
 import { describe, expect, test } from 'vitest';
+import { selectDataSize } from '../support/dataSize';
 import { followInfluencer } from '../support/follows';
 import type { Member } from '../support/marketplace';
 import { openShop, type Shop } from '../support/shop';
@@ -114,14 +115,16 @@ describe('a new item', () => {
 });
 
 describe('the fan-out', () => {
-  test('to 10,000 followers, killed midway, ends with one notification each', async () => {
+  const followerCount = selectDataSize({ quick: 4_000, full: 10_000 });
+
+  test(`to ${followerCount} followers, killed midway, ends with one notification each`, async () => {
     const pushedTo: string[] = [];
     const shop = openShop({ push: { send: async (userId) => void pushedTo.push(userId) } });
     const influencer = await shop.influencer();
     const account = await shop.get('accounts', influencer.id);
-    const withPhones = Array.from({ length: 500 }, (_, index) => `fan${index * 20}`);
+    const withPhones = Array.from({ length: followerCount / 20 }, (_, index) => `fan${index * 20}`);
     await Promise.all([
-      crowdFollows(shop, influencer, 10_000),
+      crowdFollows(shop, influencer, followerCount),
       shop.insert(
         'accounts',
         withPhones.map((id) => ({ ...account, id })),
@@ -131,13 +134,14 @@ describe('the fan-out', () => {
 
     const item = await shop.item(influencer);
     expect(await shop.db.count(notifications)).toBe(0);
-    await runUntilKilled(shop, newItemJob, idOf(newItemJob.name, item.id), 10);
-    expect(await shop.db.count(notifications)).toBe(4_900);
+    const batchCount = followerCount / 1_000;
+    await runUntilKilled(shop, newItemJob, idOf(newItemJob.name, item.id), batchCount);
+    expect(await shop.db.count(notifications)).toBe(batchCount * 490);
     await shop.pass(LEASE);
 
     const readers = (await shop.db.list(notifications.select('userId'))).map((row) => row.userId);
-    expect(readers).toHaveLength(10_000);
-    expect(new Set(readers).size).toBe(10_000);
+    expect(readers).toHaveLength(followerCount);
+    expect(new Set(readers).size).toBe(followerCount);
     expect(pushedTo.sort()).toEqual(withPhones.sort());
   });
 

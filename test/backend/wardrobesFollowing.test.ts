@@ -2,6 +2,7 @@ import { DAY, HOUR, idOf, MAX_FOLLOWS, MINUTE } from '@danchu/domain';
 import { newNotification } from '@danchu/functions/services/notifications/notify';
 import { forgetMember } from '@danchu/functions/services/wardrobes/forget';
 import { describe, expect, test } from 'vitest';
+import { selectDataSize } from '../support/dataSize';
 import { followInfluencer } from '../support/follows';
 import type { Member } from '../support/marketplace';
 import { openShop, refusalOf, sharedShop } from '../support/shop';
@@ -192,10 +193,12 @@ describe('marking notifications read', () => {
       shop.db.collection('notifications').where('userId', '==', id).where('read', '==', false),
     );
 
-  test('5,000 are marked in one call, by topic or all together, and no one else’s', async () => {
+  const unreadCount = selectDataSize({ quick: 1_100, full: 5_000 });
+
+  test(`${unreadCount} are marked in one call, by topic or all together, and no one else’s`, async () => {
     const [reader, other] = await shop.members(2);
     await Promise.all([
-      receive(reader, NEW_ITEM, 5_000),
+      receive(reader, NEW_ITEM, unreadCount),
       receive(reader, PAYOUT, 3),
       receive(other, NEW_ITEM, 1),
     ]);

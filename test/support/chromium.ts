@@ -1,7 +1,8 @@
 import type { PlaywrightTestConfig } from '@playwright/test';
 import which from 'which';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell has no browser UI, which saves a tenth of a test's CPU time. */
+const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
   const onPath = NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { selectDataSize } from '../../support/dataSize';
 import { anyCommand } from './commands';
 import { checkMoney, checkNothingIsStuck, closeShop, letThingsSettle } from './invariants';
 import { emptyModel, openWorld } from './world';
 
-const STEPS = Number(process.env.MODEL_STEPS ?? 400);
+const STEPS = Number(process.env.MODEL_STEPS ?? selectDataSize({ quick: 200, full: 400 }));
 const SEED = Number(process.env.MODEL_SEED ?? 1);
 /** The `path` that fast-check prints for a failed run. It replays from that run. */
 const REPLAY_PATH = process.env.MODEL_PATH;
