@@ -6,7 +6,6 @@ import { Situation } from '../../components/orders/Situation';
 import { Timeline } from '../../components/orders/Timeline';
 import { Screen } from '../../components/Screen';
 import { SellerCard } from '../../components/sellers/SellerCard';
-import { Text } from '../../components/Text';
 import { AfterPurchase } from '../../components/trust/AfterPurchase';
 import { useText } from '../../i18n';
 import { orderText } from '../../i18n/text/orders';
@@ -60,11 +59,6 @@ function OrderPage(props: OrderProps) {
       <Timeline entries={order.timeline} />
       {bought && <SellerCard sellerId={order.sellerId} live />}
       <WaysOut {...props} />
-      {purchase && (
-        <Text variant="caption" tone="muted" selectable>
-          {t('orderNumber', { orderId: order.id })}
-        </Text>
-      )}
     </Screen>
   );
 }
