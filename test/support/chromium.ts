@@ -49,6 +49,8 @@ export const launchOptions = {
     '--disable-quic',
     '--disable-gpu',
     '--no-first-run',
+    // The headless shell otherwise rounds each glyph's width, so text wraps unlike on a phone.
+    '--font-render-hinting=none',
     `--disable-features=${[...BROWSER_UI_FEATURES, ...PLAYWRIGHT_DISABLED_FEATURES].join(',')}`,
   ],
 };

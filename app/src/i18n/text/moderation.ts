@@ -83,7 +83,7 @@ export const moderationText = defineText({
     noApplicationsBody: 'Members apply for verification from their My tab.',
     findHandle: 'Find by exact handle',
     check: 'Look for this code in the profile’s bio',
-    followerClaim: 'Followers claimed',
+    followerClaim: 'Stated followers',
     appliedOn: 'Applied',
     approvedOn: 'Approved',
     earlierRefusal: 'Turned down before',
