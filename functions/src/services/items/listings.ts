@@ -27,9 +27,10 @@ function requireOwner(seller: User, item: Item) {
 }
 
 /** What the schema cannot know: whose photos they are, and which year it is. */
-function checkListing(seller: User, { photoKeys, thumbnailKey, evidence }: Listing, now: Date) {
-  requireOwnPhotos(seller, [...photoKeys, thumbnailKey]);
-  if (evidence.boughtYear !== null && evidence.boughtYear > Number(dayOf(now).slice(0, 4))) {
+function checkListing(seller: User, listing: Listing, now: Date) {
+  requireOwnPhotos(seller, getPhotoKeys(listing));
+  const { boughtYear } = listing.evidence;
+  if (boughtYear !== null && boughtYear > Number(dayOf(now).slice(0, 4))) {
     throw new Refusal('invalid_input', { field: 'evidence.boughtYear', problem: 'invalid_year' });
   }
 }

@@ -7,15 +7,20 @@ import { enqueueOnce, type JobKind } from '../../workers/jobs';
 /** An address that no longer exists would otherwise stay among the operator's failing jobs for good. */
 const MAIL_RETRY_PERIOD = 7 * DAY;
 
-async function sendMail(ctx: Context, notification: Notification, reader: Account) {
-  const { title, body, path, mailed } = describeNews(notification, reader.locale);
+type Message = ReturnType<typeof describeNews>;
+
+async function sendMail(ctx: Context, reader: Account, { title, body, path, mailed }: Message) {
   if (!mailed) return;
   const text = `${body}\n\n${ctx.webUrl}${path}`;
   await ctx.mailer.send({ to: reader.email, subject: title, text });
 }
 
-async function sendPush(ctx: Context, notification: Notification, reader: Account) {
-  const { title, body, path, topic } = describeNews(notification, reader.locale);
+async function sendPush(
+  ctx: Context,
+  notification: Notification,
+  reader: Account,
+  { title, body, path, topic }: Message,
+) {
   if (reader.silencedTopics.includes(topic)) return;
   const payload = { notificationId: notification.id, title, body, path };
   await ctx.push?.send(reader.id, notification.type, payload);
@@ -25,9 +30,9 @@ export const mailRetryJob: JobKind<Notification> = {
   name: 'retryMail',
   lane: 'bulk',
   async run(ctx, notification) {
-    const isExpired = ctx.clock.now() > after(notification.createdAt, MAIL_RETRY_PERIOD);
+    if (ctx.clock.now() > after(notification.createdAt, MAIL_RETRY_PERIOD)) return;
     const reader = await ctx.db.find('accounts', notification.userId);
-    if (reader && !isExpired) await sendMail(ctx, notification, reader);
+    if (reader) await sendMail(ctx, reader, describeNews(notification, reader.locale));
   },
 };
 
@@ -38,10 +43,11 @@ export async function deliverNotification(
   reader: Account,
 ) {
   const notificationId = notification.id;
-  await sendPush(ctx, notification, reader).catch((error: unknown) =>
+  const message = describeNews(notification, reader.locale);
+  await sendPush(ctx, notification, reader, message).catch((error: unknown) =>
     ctx.log.error('Push failed', { notificationId, error: describeError(error) }),
   );
-  await sendMail(ctx, notification, reader).catch(() =>
+  await sendMail(ctx, reader, message).catch(() =>
     enqueueOnce(ctx, mailRetryJob, notificationId, notification),
   );
 }
